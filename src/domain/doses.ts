@@ -1,0 +1,55 @@
+import type {
+  Attack,
+  AttackTimes,
+  AttackTreatment,
+  Instant,
+  TreatmentDraft,
+} from '../types/journal';
+import { groupBy, tally } from '../utils/collections';
+import { DAY } from '../utils/time';
+
+export interface DatedUse extends AttackTreatment {
+  datedAt: Instant;
+}
+
+/** All that was taken of one treatment during an attack. */
+export interface TreatmentTotal {
+  treatmentId: string;
+  name: string;
+  /** Null unless every use had this dose, since "50 mg ×2" would misstate 50 mg and 100 mg. */
+  dose: string | null;
+  count: number;
+  /** Null if no use has a time. */
+  lastTakenAt: Instant | null;
+}
+
+/** A use with no time counts at its attack's start. */
+export function dateOfUse(use: TreatmentDraft, attack: AttackTimes): Instant {
+  return use.takenAt ?? attack.startAt;
+}
+
+export function datedUses(attacks: readonly Attack[]): DatedUse[] {
+  return attacks.flatMap((attack) =>
+    attack.treatments.map((use) => ({ ...use, datedAt: dateOfUse(use, attack) })),
+  );
+}
+
+/** Uses in the 24 hours up to `now`, by treatment id. */
+export function countRecentUses(attacks: readonly Attack[], now: Instant): Map<string, number> {
+  const recent = datedUses(attacks).filter(({ datedAt }) => datedAt > now - DAY && datedAt <= now);
+  return tally(recent.map((use) => use.treatmentId));
+}
+
+export function totalTreatments(attack: Attack): TreatmentTotal[] {
+  return Array.from(groupBy(attack.treatments, (use) => use.treatmentId).values(), (uses) => {
+    const [{ treatmentId, name, dose }] = uses;
+    const times = uses.flatMap((use) => use.takenAt ?? []);
+    return {
+      treatmentId,
+      name,
+      dose: uses.every((use) => use.dose === dose) ? dose : null,
+      count: uses.length,
+      lastTakenAt: times.length > 0 ? Math.max(...times) : null,
+    };
+  });
+}
