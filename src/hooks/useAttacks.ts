@@ -1,0 +1,33 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { countRecentUses } from '../domain/doses';
+import type { Attack, Period } from '../types/journal';
+import { DAY, dayOf } from '../utils/time';
+import { useNow } from './useNow';
+import { useRead } from './useRead';
+
+export function useAttack(id: string): Attack | null | undefined {
+  return useRead(['attack', id], (store) => store.getAttack(id));
+}
+
+export function useOngoing(): Attack | null | undefined {
+  return useRead(['ongoing'], (store) => store.getOngoing());
+}
+
+export function useJustEnded(): Attack | null | undefined {
+  return useRead(['justEnded'], (store) => store.getJustEnded());
+}
+
+/** The attacks of the whole days that a period touches, so that a moving minute reads nothing. */
+export function useAttacksAround({ from, to }: Period): Attack[] | undefined {
+  const days = { from: dayOf(from), to: dayOf(to, 1) };
+  return useRead(['around', days], (store) => store.listAttacksTouching(days), {
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Uses in the past 24 hours across attacks, by treatment id. */
+export function useRecentUses(): Map<string, number> | undefined {
+  const now = useNow();
+  const attacks = useAttacksAround({ from: now - DAY, to: now });
+  return attacks && countRecentUses(attacks, now);
+}

@@ -1,0 +1,18 @@
+import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
+import { useParts } from '../contexts/PartsContext';
+import type { JournalReads } from '../data/JournalStore';
+
+type ReadOptions<Data, Result> = Pick<
+  UseQueryOptions<Data, Error, Result>,
+  'select' | 'placeholderData'
+>;
+
+/** Undefined until the read is done. A failure throws to the screen's boundary. */
+export function useRead<Data, Result = Data>(
+  queryKey: QueryKey,
+  read: (store: JournalReads) => Promise<Data>,
+  options?: ReadOptions<Data, Result>,
+): Result | undefined {
+  const { journal } = useParts();
+  return useQuery({ queryKey, queryFn: async () => read(await journal.open()), ...options }).data;
+}
