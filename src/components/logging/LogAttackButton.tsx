@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useOngoing } from '../../hooks/useAttacks';
+import { Button } from '../common/Button';
+import { EndOngoingDialog } from './EndOngoingDialog';
+
+interface LogAttackButtonProps {
+  /** Called once no attack is known to be ongoing. */
+  onReady: () => void;
+}
+
+export function LogAttackButton({ onReady }: LogAttackButtonProps): ReactElement {
+  const ongoing = useOngoing();
+  const [isAsking, setIsAsking] = useState(false);
+
+  function handleEnded(): void {
+    setIsAsking(false);
+    onReady();
+  }
+
+  return (
+    <>
+      <Button
+        large
+        label="Log attack"
+        icon="add"
+        variant="primary"
+        onPress={ongoing ? () => setIsAsking(true) : onReady}
+      />
+      {isAsking && ongoing && (
+        <EndOngoingDialog
+          attack={ongoing}
+          onEnded={handleEnded}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
