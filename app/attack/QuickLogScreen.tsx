@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { EndOngoingDialog } from '../../src/components/logging/EndOngoingDialog';
+import { useAttackForm } from '../../src/hooks/useAttackForm';
+import { useOngoing } from '../../src/hooks/useAttacks';
+import type { StackProps } from '../routes';
+import { FormScreen } from './FormScreen';
+
+export function QuickLogScreen({ navigation }: StackProps<'QuickLog'>): ReactElement {
+  const form = useAttackForm();
+  // "Log attack" works before the journal has opened, so an ongoing attack may only turn up here.
+  const ongoing = useOngoing();
+
+  return (
+    <FormScreen title="Log attack" form={form}>
+      {ongoing && form.status === 'idle' && (
+        <EndOngoingDialog attack={ongoing} onCancel={() => navigation.goBack()} />
+      )}
+    </FormScreen>
+  );
+}
