@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../src/components/common/Screen';
-import { TextButton } from '../../src/components/common/TextButton';
 import { AttackDetails } from '../../src/components/history/AttackDetails';
 import { useAttack } from '../../src/hooks/useAttacks';
 import type { StackProps } from '../routes';
@@ -14,14 +13,7 @@ export function AttackDetailScreen({
     <Screen
       title="Attack"
       onBack={() => navigation.goBack()}
-      actions={
-        attack && (
-          <TextButton
-            label="Edit"
-            onPress={() => navigation.navigate('EditAttack', route.params)}
-          />
-        )
-      }
+      onEdit={attack ? () => navigation.navigate('EditAttack', route.params) : undefined}
     >
       {attack && <AttackDetails attack={attack} onDeleted={() => navigation.popToTop()} />}
     </Screen>

@@ -20,7 +20,7 @@ export function sampleJournal(now: Instant): PreviewData {
     const isBad = monthOf(day) === badMonth;
     const startAt = day + 5 * dice.between(5 * 12, 21 * 12) * MINUTE;
     attacks.push(sampleAttack(dice, startAt, isBad ? dice.between(6, 9) : dice.between(2, 8)));
-    day = dayOf(day, isBad ? 2 : dice.between(2, 8));
+    day = dayOf(day, dice.between(2, isBad ? 3 : 8));
   }
 
   const ongoing = sampleAttack(dice, now - 135 * MINUTE, 7);

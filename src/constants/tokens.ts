@@ -29,6 +29,7 @@ export const SIZE = {
   largeButton: 60,
   tabBar: 56,
   textArea: 120,
+  swipeAction: 144,
   dialog: 420,
   column: 680,
 } as const;

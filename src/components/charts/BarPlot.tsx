@@ -48,7 +48,7 @@ export function BarPlot({
     const middle = slot * (index + 0.5);
     if (!values)
       return (
-        <ChartText key={index} x={middle} baseline={yOf(0) - SPACE.xs} color={colors.muted}>
+        <ChartText key={index} x={middle} y={yOf(0) - SPACE.sm} color={colors.muted}>
           {NO_VALUE}
         </ChartText>
       );
@@ -72,7 +72,7 @@ export function BarPlot({
                 />
               )}
               {hasValues && (
-                <ChartText x={x} baseline={yOf(value) - SPACE.xs} color={colors.muted}>
+                <ChartText x={x} y={yOf(value) - SPACE.sm} color={colors.muted}>
                   {value}
                 </ChartText>
               )}

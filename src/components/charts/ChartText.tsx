@@ -5,21 +5,22 @@ import { TYPE, WEIGHT } from '../../constants/tokens';
 interface ChartTextProps {
   /** The middle of the text. */
   x: number;
-  baseline: number;
+  y: number;
   color: string;
   children: string | number;
 }
 
-export function ChartText({ x, baseline, color, children }: ChartTextProps): ReactElement {
+export function ChartText({ x, y, color, children }: ChartTextProps): ReactElement {
   return (
     <Text
       x={x}
-      y={baseline}
+      y={y}
       fill={color}
       fontFamily="sans-serif"
       fontSize={TYPE.caption}
       fontWeight={WEIGHT.medium}
       textAnchor="middle"
+      alignmentBaseline="central"
     >
       {children}
     </Text>

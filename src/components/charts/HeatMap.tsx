@@ -45,11 +45,7 @@ export function HeatMap({ summary, rows }: HeatMapProps): ReactElement {
           fill={fill}
         />
         {count > 0 && (
-          <ChartText
-            x={(column + 0.5) * cell}
-            baseline={CHART.cellHeight / 2 + SPACE.xs}
-            color={text}
-          >
+          <ChartText x={(column + 0.5) * cell} y={CHART.cellHeight / 2} color={text}>
             {count}
           </ChartText>
         )}

@@ -10,11 +10,13 @@ export interface HeaderProps {
   title: string;
   onBack?: () => void;
   onCancel?: () => void;
+  onEdit?: () => void;
+  /** Beside a tab's title. */
   actions?: ReactNode;
 }
 
 /** A tab has a large title. A screen that can be left has a centred one beside the way out. */
-export function Header({ title, onBack, onCancel, actions }: HeaderProps): ReactElement {
+export function Header({ title, onBack, onCancel, onEdit, actions }: HeaderProps): ReactElement {
   if (!onBack && !onCancel) {
     return (
       <Row wrap spread gap="none" style={[layout.column, styles.header]}>
@@ -34,7 +36,7 @@ export function Header({ title, onBack, onCancel, actions }: HeaderProps): React
             icon="chevron-back"
             tone="goldText"
             onPress={onBack}
-            style={styles.back}
+            style={styles.start}
           />
         )}
         {onCancel && <TextButton label="Cancel" onPress={onCancel} />}
@@ -42,7 +44,9 @@ export function Header({ title, onBack, onCancel, actions }: HeaderProps): React
       <AppText role="heading" size="heading" weight="semibold" align="center" style={layout.fill}>
         {title}
       </AppText>
-      <View style={styles.end}>{actions}</View>
+      <View style={styles.end}>
+        {onEdit && <TextButton label="Edit" onPress={onEdit} style={styles.end} />}
+      </View>
     </Row>
   );
 }
@@ -55,5 +59,4 @@ const styles = StyleSheet.create({
   },
   start: { minWidth: SIZE.button, alignItems: 'flex-start' },
   end: { minWidth: SIZE.button, alignItems: 'flex-end' },
-  back: { alignItems: 'flex-start' },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SEVERITY_BANDS } from '../../constants/labels';
 import { useClock } from '../../contexts/ClockContext';
 import { durationOf } from '../../domain/attackTimes';
@@ -37,7 +38,7 @@ export function AttackHeadline({ attack }: AttackHeadlineProps): ReactElement {
             <AppText size="small" tone="muted">{`${band} · ${state}`}</AppText>
           </Stack>
         </Figure>
-        <Figure spoken={`Duration: ${duration}`} gap="none">
+        <Figure spoken={`Duration: ${duration}`} gap="none" style={styles.duration}>
           <AppText size="display" weight="bold" align="right">
             {duration}
           </AppText>
@@ -49,3 +50,7 @@ export function AttackHeadline({ attack }: AttackHeadlineProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  duration: { flexGrow: 1 },
+});

@@ -1,6 +1,7 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { LINE, RADIUS, SPACE } from '../../constants/tokens';
+import { LINE, RADIUS, SIZE, SPACE } from '../../constants/tokens';
 import { useClock } from '../../contexts/ClockContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import type { Attack, Instant } from '../../types/journal';
@@ -48,18 +49,21 @@ export const AttackRow = memo(function AttackRow({
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
-      // Drawn only while it shows, or a screen reader would find a Delete behind every row.
-      renderRightActions={() =>
-        isSwiped && (
-          <Button
-            label="Delete"
-            icon="trash-outline"
-            variant="danger"
-            onPress={handleDelete}
-            style={styles.delete}
-          />
-        )
-      }
+      // Its room is measured as a swipe begins. The button is drawn only then, or a screen reader
+      // would find a Delete behind every row.
+      renderRightActions={() => (
+        <View style={styles.action}>
+          {isSwiped && (
+            <Button
+              label="Delete"
+              icon="trash-outline"
+              variant="danger"
+              onPress={handleDelete}
+              style={styles.delete}
+            />
+          )}
+        </View>
+      )}
       containerStyle={styles.slot}
     >
       <Tappable
@@ -94,5 +98,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.edge,
     backgroundColor: colors.card,
   },
-  delete: { marginLeft: SPACE.sm, paddingHorizontal: SPACE.lg, borderRadius: RADIUS.card },
+  action: { width: SIZE.swipeAction, paddingLeft: SPACE.sm },
+  delete: { flex: 1, flexDirection: 'column', gap: SPACE.none, borderRadius: RADIUS.card },
 }));

@@ -45,7 +45,7 @@ export function TreatmentsCard({ treatments, showsBasis }: TreatmentsCardProps):
   }
 
   return (
-    <Card title="Treatments" subtitle="Share of rated uses that helped; partly counts as half">
+    <Card title="Treatments" subtitle="Of the rated uses; partly counts as half">
       <ShowAll values={treatments}>{(shown) => <Divided>{shown.map(rowFor)}</Divided>}</ShowAll>
     </Card>
   );
