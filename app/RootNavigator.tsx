@@ -24,6 +24,13 @@ export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
+  // Forms rise like modals but are pushed: on iOS a native modal can lock up when a dialog closes
+  // together with it. They take no swipe, which a drag on the slider would set off.
+  const formOptions = {
+    animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+    gestureEnabled: false,
+  } as const;
+
   return (
     <NavigationContainer
       linking={linking}
@@ -47,8 +54,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ManageLists" component={ManageListsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
-        {/* Full screen, because a drag on the slider could dismiss a sheet. */}
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        <Stack.Group screenOptions={formOptions}>
           <Stack.Screen name="QuickLog" component={QuickLogScreen} />
           <Stack.Screen name="EditAttack" component={EditAttackScreen} />
         </Stack.Group>

@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  replaceEqualDeep,
-  useInfiniteQuery,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useParts } from '../contexts/PartsContext';
 import type { JournalReads } from '../data/JournalStore';
 import { touches } from '../domain/attackTimes';
@@ -52,15 +47,6 @@ function viewToRead(view: LogView): LogView {
   return query === '' || lengthError(query, 'search') ? WHOLE_LOG : { kind: 'search', query };
 }
 
-// react-query pairs old and new rows by position, so one new attack would redraw every row.
-function keepUnchangedAttacks(oldData: unknown, newData: unknown): InfiniteData<Page> {
-  const oldPages = (oldData as InfiniteData<Page> | undefined)?.pages ?? [];
-  const known = new Map(oldPages.flatMap((page) => page.attacks).map((old) => [old.id, old]));
-  const { pages, pageParams } = newData as InfiniteData<Page>;
-  const keep = (attack: Attack): Attack => replaceEqualDeep(known.get(attack.id), attack);
-  return { pageParams, pages: pages.map((page) => ({ ...page, attacks: page.attacks.map(keep) })) };
-}
-
 export function useLog(): Log {
   const { journal } = useParts();
   const view = viewToRead(useBrowsing((state) => state.logView));
@@ -70,7 +56,8 @@ export function useLog(): Log {
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,
-    structuralSharing: keepUnchangedAttacks,
+    // It pairs rows by position, which a new attack shifts. The few mounted rows compare themselves.
+    structuralSharing: false,
   });
 
   return {

@@ -8,7 +8,7 @@ import { showToast } from '../state/toast';
 interface WriteOptions<Input, Result> {
   /** Runs once the change is stored and the screens have read it, even if the caller is gone. */
   onDone?: (result: Result, input: Input) => void;
-  /** A toast can't be seen above a modal on iOS, so forms and dialogs show a failure themselves. */
+  /** Forms and dialogs show a failure themselves, where it stays until the next try. */
   showsOwnFailure?: boolean;
   /** A one-tap choice: every tap counts, and its control has already given the haptic. */
   isChoice?: boolean;

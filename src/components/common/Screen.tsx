@@ -30,7 +30,11 @@ export function ScreenFrame({ children, ...header }: ScreenProps): ReactElement 
 export function Screen({ children, ...header }: ScreenProps): ReactElement {
   return (
     <ScreenFrame {...header}>
-      <ScrollView tabIndex={0} contentContainerStyle={layout.scrollingColumn}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.scrollingColumn}
+      >
         <Stack>{children}</Stack>
       </ScrollView>
     </ScreenFrame>

@@ -20,7 +20,7 @@ export function Segments<Value>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
-  const share = { minWidth: `${Math.floor(99 / options.length)}%` } as const;
+  const share = { minWidth: `${Math.floor(96 / options.length)}%` } as const;
 
   return (
     <Row role="radiogroup" aria-label={label} wrap gap="none" style={styles.track}>

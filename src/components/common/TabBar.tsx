@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LINE, SIZE, SPACE } from '../../constants/tokens';
 import { makeStyles } from '../../contexts/ThemeContext';
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
+
+// iOS has no trait for a tab, and would give it no role at all.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps<Name> {
   tabs: readonly { name: Name; icon: IconName; activeIcon: IconName }[];
@@ -35,7 +38,7 @@ export function TabBar<Name extends string>({
           return (
             <Tappable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               onPress={() => onSelect(name)}
               style={styles.tab}

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -22,6 +23,7 @@ interface AttackRowProps {
   onDelete: (attack: Attack) => void;
 }
 
+// Each write reads the attacks afresh, so they are compared by value.
 export const AttackRow = memo(function AttackRow({
   attack,
   today,
@@ -86,7 +88,7 @@ export const AttackRow = memo(function AttackRow({
       </Tappable>
     </Swipeable>
   );
-});
+}, isEqual);
 
 const useStyles = makeStyles(({ colors }) => ({
   slot: { marginTop: SPACE.sm },

@@ -52,7 +52,12 @@ export function HelpedField({ value, onChange }: HelpedFieldProps): ReactElement
             itemStyle={styles.text}
           >
             {optionsOf(HELPED).map((option) => (
-              <Picker.Item key={option.value} label={option.label} value={option.value} />
+              <Picker.Item
+                key={option.value}
+                label={option.label}
+                value={option.value}
+                style={styles.text}
+              />
             ))}
           </Picker>
         )}
@@ -68,6 +73,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: LINE.thin,
     borderColor: colors.outline,
   },
-  picker: { minHeight: SIZE.target, borderWidth: 0, backgroundColor: colors.card },
-  text: { color: colors.text, fontSize: TYPE.body },
+  picker: { minHeight: SIZE.target, borderWidth: 0 },
+  text: { color: colors.text, backgroundColor: colors.card, fontSize: TYPE.body },
 }));
