@@ -104,3 +104,10 @@ it('keeps the identifier that installed journals belong to', () => {
   const gradle = readFileSync(project.path('android/app/build.gradle'), 'utf8');
   expect(gradle).toContain("applicationId 'app.lowlight.journal'");
 });
+
+it('keeps an open form through a change of orientation, theme, text size or language', async () => {
+  const [activity] = (await application()).activity;
+  expect(activity.$['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining(['orientation', 'uiMode', 'fontScale', 'locale']),
+  );
+});
