@@ -3,15 +3,16 @@ import { guessTreatmentType } from '../../src/domain/treatmentTypes';
 import type { Attack, AttackDraft, Instant, TreatmentDraft } from '../../src/types/journal';
 import { HOUR } from '../../src/utils/time';
 
-/** `2026-03-10 08:00` is local time; `2026-03-10 08:00Z` and `…+02:00` are not. */
-export function at(text: string): Instant {
+/** Parses `text` as local time (`2026-03-10 08:00`) unless it has an offset (`…Z`, `…+02:00`). */
+export function parseInstant(text: string): Instant {
   const instant = new Date(text.replace(' ', 'T')).getTime();
-  if (Number.isNaN(instant) || !text.includes(':')) throw new Error(`Not a time: ${text}`);
+  if (Number.isNaN(instant) || !text.includes(':'))
+    throw new Error(`Invalid date-time text: ${text}`);
   return instant;
 }
 
-/** A clock that stands still until it is moved. */
-export function createClock(start = at('2026-03-15 12:00')) {
+/** Creates a fake clock that returns `start` until `set` or `advance` is called. */
+export function createClock(start = parseInstant('2026-03-15 12:00')) {
   let time = start;
   return {
     now: () => time,
@@ -20,8 +21,8 @@ export function createClock(start = at('2026-03-15 12:00')) {
   };
 }
 
-/** Ids of 21 characters that are the same on every run, but as unordered as random ones. */
-export function createIds(): () => string {
+/** Creates a deterministic generator of non-sequential 21-character ids. */
+export function createIdGenerator(): () => string {
   let count = 0;
   return () => {
     count += 1;
@@ -30,12 +31,12 @@ export function createIds(): () => string {
 }
 
 export function createSources(clock: Pick<StoreSources, 'now'> = createClock()): StoreSources {
-  return { now: () => clock.now(), newId: createIds() };
+  return { now: () => clock.now(), newId: createIdGenerator() };
 }
 
-/** An ended attack of two hours, unless the fields say otherwise. */
-export function aDraft(fields: Partial<AttackDraft> = {}): AttackDraft {
-  const { startAt = at('2026-03-10 08:00') } = fields;
+/** Builds the draft of an ended two-hour attack. `fields` overrides the defaults. */
+export function buildDraft(fields: Partial<AttackDraft> = {}): AttackDraft {
+  const { startAt = parseInstant('2026-03-10 08:00') } = fields;
   return {
     startAt,
     endAt: startAt + 2 * HOUR,
@@ -49,15 +50,18 @@ export function aDraft(fields: Partial<AttackDraft> = {}): AttackDraft {
   };
 }
 
-export function aUse(name: string, fields: Partial<TreatmentDraft> = {}): TreatmentDraft {
+export function buildTreatmentUse(
+  name: string,
+  fields: Partial<TreatmentDraft> = {},
+): TreatmentDraft {
   return { name, dose: null, takenAt: null, helped: 'unknown', ...fields };
 }
 
-const nextId = createIds();
+const generateId = createIdGenerator();
 
-/** `aDraft` as a store would give it back, with each item's name as its id. */
-export function anAttack(fields: Partial<AttackDraft> = {}): Attack {
-  const { id = nextId(), ...draft } = aDraft(fields);
+/** Builds the stored form of `buildDraft(fields)`. Each item's id equals its name. */
+export function buildAttack(fields: Partial<AttackDraft> = {}): Attack {
+  const { id = generateId(), ...draft } = buildDraft(fields);
   return {
     ...draft,
     id,
@@ -65,7 +69,7 @@ export function anAttack(fields: Partial<AttackDraft> = {}): Attack {
     symptoms: draft.symptoms.map((name) => ({ id: name, name })),
     treatments: draft.treatments.map((use) => ({
       ...use,
-      id: nextId(),
+      id: generateId(),
       attackId: id,
       treatmentId: use.name,
       type: guessTreatmentType(use.name),
