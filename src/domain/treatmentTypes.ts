@@ -12,24 +12,29 @@ const MEDICINE_PRECEDENCE: readonly TreatmentType[] = [
   'other_medicine',
 ];
 
+// Phrases that would cause a false match: "Panadol Extra" contains caffeine but "Panadol Extra
+// Strength" does not, and "Tylenol 3" contains codeine but "Tylenol 3 x 500" is a tablet count.
+const IGNORED_PHRASES = / (extra strength|caffeine free|\d+ x)(?= )/g;
+
+const WORD_OR_NUMBER = /\p{L}+|\d+(\.\d+)?/gu;
+
 export function isMedicine(type: TreatmentType | null): boolean {
   return type !== null && type !== 'not_medicine';
 }
 
-/** The type of a well-known name, whatever strength or form is typed beside it. */
+/** Returns the type of the known treatment in `name`, ignoring strength and form, or null. */
 export function guessTreatmentType(name: string): TreatmentType | null {
-  const key = searchKey(name);
-  // "Sleep" is no medicine but "Sleep aid" is, so these must be the whole name.
-  if (KNOWN_TREATMENTS.not_medicine.includes(key)) return 'not_medicine';
+  const normalizedName = (searchKey(name).match(WORD_OR_NUMBER) ?? []).join(' ');
+  // A not_medicine entry must match the whole name: "Sleep" is not a medicine, but "Sleep aid" is.
+  if (KNOWN_TREATMENTS.not_medicine.includes(normalizedName)) return 'not_medicine';
 
-  // Panadol Extra has caffeine; Panadol Extra Strength is only a stronger tablet.
-  const words = key.replace(/extra.strength/, '').match(/[a-z]+|[\d.]*\d/g) ?? [];
-  const holds = (known: string): boolean => ` ${words.join(' ')} `.includes(` ${known} `);
-  const types = MEDICINE_PRECEDENCE.filter((type) => KNOWN_TREATMENTS[type].some(holds));
+  const paddedName = ` ${normalizedName} `.replace(IGNORED_PHRASES, '');
+  const containsPhrase = (phrase: string): boolean => paddedName.includes(` ${phrase} `);
+  const types = MEDICINE_PRECEDENCE.filter((type) => KNOWN_TREATMENTS[type].some(containsPhrase));
 
   const [type = null] = types;
   const isCombination =
     (type === 'opioid' && types.includes('simple_painkiller')) ||
-    (type === 'simple_painkiller' && holds('caffeine'));
+    (type === 'simple_painkiller' && containsPhrase('caffeine'));
   return isCombination ? 'combination_painkiller' : type;
 }
