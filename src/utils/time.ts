@@ -14,10 +14,15 @@ export function isWithin(at: Instant, { from, to }: Period): boolean {
   return at >= from && at < to;
 }
 
+// setFullYear takes `year` literally, whereas the Date constructor maps 0–99 to 1900–1999.
+function getLocalDayStart(year: number, monthIndex: number, day: number): Instant {
+  return new Date(2000, 0).setFullYear(year, monthIndex, day);
+}
+
 /** The first instant of the local day that holds `at`, or of the day `offset` days from it. */
 export function dayOf(at: Instant, offset = 0): Instant {
   const date = new Date(at);
-  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + offset).getTime();
+  return getLocalDayStart(date.getFullYear(), date.getMonth(), date.getDate() + offset);
 }
 
 export function dayPeriod(day: Instant): Period {
@@ -38,7 +43,7 @@ export function monthOf(at: Instant): Month {
 
 /** The first instant of the month, or of the month `offset` months from it. */
 export function monthStart(month: Month, offset = 0): Instant {
-  return new Date(Number(month.slice(0, -3)), Number(month.slice(-2)) - 1 + offset).getTime();
+  return getLocalDayStart(Number(month.slice(0, -3)), Number(month.slice(-2)) - 1 + offset, 1);
 }
 
 export function shiftMonth(month: Month, offset: number): Month {
