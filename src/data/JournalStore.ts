@@ -23,7 +23,8 @@ export interface PageRequest {
 /** What it takes to undo `addTreatmentUse`. */
 export interface AddedUse {
   useId: string;
-  isNewTreatment: boolean;
+  /** The id of the treatment created for this use, or null if the treatment already existed. */
+  newTreatmentId: string | null;
 }
 
 /** Attacks are listed by start, newest first, and then newest entry first. Items by use, then name. */

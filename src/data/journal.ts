@@ -1,3 +1,4 @@
+import { createQueue } from '../utils/queue';
 import { JournalError } from './JournalError';
 import type { JournalStore, StoreSources } from './JournalStore';
 import type { Connection } from './sqlite/connection';
@@ -17,39 +18,38 @@ export interface JournalFile {
   remove: () => Promise<void>;
 }
 
-/** Holds the one connection to a file. Two would race in a browser and can crash Android. */
+/** Manages the single connection to `file`. A second connection can crash Android. */
 export function createJournal(file: JournalFile, sources: StoreSources): Journal {
+  // The queue serializes open and discard, so the file is never removed while it is being opened.
+  const enqueue = createQueue();
   let db: Database | undefined;
-  let store: Promise<JournalStore> | undefined;
+  let store: JournalStore | undefined;
 
-  async function close(): Promise<void> {
-    const closing = db;
+  async function closeConnection(): Promise<void> {
+    const connection = db;
     db = undefined;
-    await closing?.closeAsync();
+    store = undefined;
+    await connection?.closeAsync();
   }
 
-  async function connect(): Promise<JournalStore> {
-    await close();
+  async function openStore(): Promise<JournalStore> {
+    await closeConnection();
     db = await file.connect();
     return openSqliteStore(db, sources);
   }
 
   return {
     open: () =>
-      (store ??= connect().catch((error: unknown) => {
-        store = undefined;
+      enqueue(async () => (store ??= await openStore())).catch((error: unknown) => {
         throw error instanceof JournalError ? error : new JournalError('open_failed');
-      })),
+      }),
 
-    async discard() {
-      try {
-        await close();
+    discard: () =>
+      enqueue(async () => {
+        await closeConnection();
         await file.remove();
-      } catch {
+      }).catch(() => {
         throw new JournalError('write_failed');
-      } finally {
-        store = undefined;
-      }
-    },
+      }),
   };
 }

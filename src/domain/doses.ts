@@ -23,14 +23,14 @@ export interface TreatmentTotal {
   lastTakenAt: Instant | null;
 }
 
-/** A use with no time counts at its attack's start. */
-export function dateOfUse(use: TreatmentDraft, attack: AttackTimes): Instant {
+/** Returns `use.takenAt`, or `attack.startAt` if the use has no time. */
+export function getUseInstant(use: Pick<TreatmentDraft, 'takenAt'>, attack: AttackTimes): Instant {
   return use.takenAt ?? attack.startAt;
 }
 
 export function datedUses(attacks: readonly Attack[]): DatedUse[] {
   return attacks.flatMap((attack) =>
-    attack.treatments.map((use) => ({ ...use, datedAt: dateOfUse(use, attack) })),
+    attack.treatments.map((use) => ({ ...use, datedAt: getUseInstant(use, attack) })),
   );
 }
 

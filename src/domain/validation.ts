@@ -41,10 +41,14 @@ export function endErrors(
   ]);
 }
 
-export function treatmentErrors(uses: readonly TreatmentDraft[]): FieldMessage[] {
+export function validateTreatmentUses(uses: readonly TreatmentDraft[]): FieldMessage[] {
   return failedChecks([
     ...uses.map(({ name }): Check => ['treatment', nameError(name)]),
     ...uses.map(({ dose }, index): Check => [`dose:${index}`, lengthError(dose ?? '', 'dose')]),
+    ...uses.map(({ takenAt }, index): Check => [
+      `takenAt:${index}`,
+      takenAt !== null && !Number.isFinite(takenAt) && 'Enter a date and a time.',
+    ]),
   ]);
 }
 
@@ -64,7 +68,7 @@ export function draftErrors(
     ...endErrors(draft, isAnotherOngoing),
     ...failedChecks(draft.triggers.map((name) => ['trigger', nameError(name)])),
     ...failedChecks(draft.symptoms.map((name) => ['symptom', nameError(name)])),
-    ...treatmentErrors(draft.treatments),
+    ...validateTreatmentUses(draft.treatments),
     ...failedChecks([['notes', lengthError(draft.notes, 'notes')]]),
   ];
 }

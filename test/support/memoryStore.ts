@@ -1,14 +1,14 @@
 import { assertValid, found, JournalError } from '../../src/data/JournalError';
 import type { JournalStore, StoreSources } from '../../src/data/JournalStore';
 import { endAsOf } from '../../src/domain/attackTimes';
-import { dateOfUse } from '../../src/domain/doses';
+import { getUseInstant } from '../../src/domain/doses';
 import { cleanDraft, cleanTime, cleanTreatmentDraft } from '../../src/domain/drafts';
 import { compareByUse, nameError, sameNameAs } from '../../src/domain/names';
 import { matchesQuery } from '../../src/domain/search';
 import { clampSeverity } from '../../src/domain/severity';
 import { cleanLine } from '../../src/domain/text';
 import { guessTreatmentType } from '../../src/domain/treatmentTypes';
-import { draftErrors, endErrors, treatmentErrors } from '../../src/domain/validation';
+import { draftErrors, endErrors, validateTreatmentUses } from '../../src/domain/validation';
 import { isWithin, monthPeriod } from '../../src/utils/time';
 
 const copy = (value) => (value === undefined ? value : JSON.parse(JSON.stringify(value)));
@@ -58,7 +58,7 @@ export function createMemoryStore({
 
   function lastDose(id) {
     const doses = linksTo(id).filter(({ link }) => link.dose !== null);
-    doses.sort((a, b) => dateOfUse(a.link, a.attack) - dateOfUse(b.link, b.attack));
+    doses.sort((a, b) => getUseInstant(a.link, a.attack) - getUseInstant(b.link, b.attack));
     return doses.at(-1)?.link.dose ?? null;
   }
 
@@ -105,7 +105,7 @@ export function createMemoryStore({
       newestFirst().filter(
         (attack) =>
           (attack.startAt < period.to && (attack.endAt ?? Infinity) > period.from) ||
-          attack.treatments.some((use) => isWithin(dateOfUse(use, attack), period)),
+          attack.treatments.some((use) => isWithin(getUseInstant(use, attack), period)),
       ),
     pageAttacks: ({ offset, limit, search = '' }) =>
       newestFirst()
@@ -160,16 +160,17 @@ export function createMemoryStore({
     addTreatmentUse(attackId, given) {
       const attack = found(attackBy(attackId));
       const use = cleanTreatmentDraft(given);
-      assertValid(treatmentErrors([use]));
-      const added = { useId: newId(), isNewTreatment: !itemNamed('treatment', use.name) };
-      update(attack, { links: [...attack.links, linkToUse(use, added.useId)] });
-      return added;
+      assertValid(validateTreatmentUses([use]));
+      const isNew = !itemNamed('treatment', use.name);
+      const link = linkToUse(use, newId());
+      update(attack, { links: [...attack.links, link] });
+      return { useId: link.id, newTreatmentId: isNew ? link.itemId : null };
     },
-    undoTreatmentUse({ useId, isNewTreatment }) {
+    undoTreatmentUse({ useId, newTreatmentId }) {
       if (!findUse(useId)) return;
       const { attack, link } = findUse(useId);
       update(attack, { links: attack.links.filter((other) => other !== link) });
-      if (isNewTreatment && linksTo(link.itemId).length === 0) deleteItem('treatment', link.itemId);
+      if (linksTo(newTreatmentId).length === 0) deleteItem('treatment', newTreatmentId);
     },
     rateTreatmentUse(useId, helped) {
       const { attack, link } = found(findUse(useId));

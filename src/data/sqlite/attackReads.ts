@@ -2,33 +2,37 @@ import { searchTerms } from '../../domain/search';
 import type { Attack, Instant, ItemKind, Period } from '../../types/journal';
 import type { PageRequest } from '../JournalStore';
 import type { Connection, SqlValue } from './connection';
-import { TABLES } from './tables';
+import { buildItemNameJoin, TABLES } from './tables';
 
 type JsonColumn = 'locations' | 'triggers' | 'symptoms' | 'treatments';
 type AttackRow = Omit<Attack, JsonColumn> & Record<JsonColumn, string>;
 
-function linksAsJson(kind: ItemKind, fields: string): string {
+/** Builds a column with an attack's links of `kind` as a JSON array of `fields` and the name. */
+function buildLinksColumn(kind: ItemKind, fields: string): string {
   const { items, links, itemId } = TABLES[kind];
   return `(
-    SELECT json_group_array(json_object(${fields}, 'name', item.name) ORDER BY link.position)
-    FROM ${links} link JOIN ${items} item ON item.id = link.${itemId}
+    SELECT json_group_array(json_object(${fields}, 'name', name) ORDER BY link.position)
+    FROM ${links} link JOIN ${items} item ON item.id = link.${itemId} JOIN names USING (name_id)
     WHERE link.attack_id = attacks.id
   ) AS ${items}`;
 }
 
 const USE_FIELDS = `'id', link.id, 'attackId', link.attack_id, 'treatmentId', item.id,
-  'type', item.type, 'dose', link.dose, 'takenAt', link.taken_at, 'helped', link.helped`;
+  'type', item.type, 'dose', (SELECT dose FROM doses WHERE dose_id = link.dose_id),
+  'takenAt', link.taken_at, 'helped', link.helped`;
 
 // Links come back as JSON so that any number of attacks is one trip to the database's thread.
 const SELECT_ATTACKS = `
-  SELECT id, start_at AS startAt, end_at AS endAt, severity, locations, notes,
-    created_at AS createdAt, updated_at AS updatedAt,
-    ${linksAsJson('trigger', "'id', item.id")},
-    ${linksAsJson('symptom', "'id', item.id")},
-    ${linksAsJson('treatment', USE_FIELDS)}
-  FROM attacks`;
+  SELECT id, start_at AS startAt, end_at AS endAt, severity, locations,
+    coalesce(notes, '') AS notes, created_at AS createdAt, updated_at AS updatedAt,
+    ${buildLinksColumn('trigger', "'id', item.id")},
+    ${buildLinksColumn('symptom', "'id', item.id")},
+    ${buildLinksColumn('treatment', USE_FIELDS)}
+  FROM attacks LEFT JOIN notes USING (notes_id)`;
 
 const NEWEST_FIRST = 'ORDER BY start_at DESC, entry DESC';
+
+const SELECT_ONGOING_ID = 'SELECT id FROM attacks WHERE end_at IS NULL';
 
 async function selectAttacks(
   db: Connection,
@@ -62,7 +66,7 @@ export function getAttack(db: Connection, id: string): Promise<Attack | null> {
 }
 
 export function getOngoing(db: Connection): Promise<Attack | null> {
-  return selectAttack(db, 'end_at IS NULL');
+  return selectAttack(db, `id = (${SELECT_ONGOING_ID})`);
 }
 
 export function getJustEnded(db: Connection): Promise<Attack | null> {
@@ -91,26 +95,37 @@ export function listAttacksStarting(
 }
 
 export function listAttacksTouching(db: Connection, { from, to }: Period): Promise<Attack[]> {
+  // The longest duration gives start_at a lower bound, which limits the index range to scan.
   return selectAttacks(
     db,
     `id IN (
-      SELECT id FROM attacks INDEXED BY attacks_by_end WHERE end_at > ?1 AND start_at < ?2
-      UNION ALL SELECT id FROM attacks WHERE end_at IS NULL AND start_at < ?2
+      SELECT id FROM attacks WHERE end_at > ?1 AND start_at < ?2
+        AND start_at > ?1 - (SELECT max(end_at - start_at) FROM attacks)
+      UNION ALL ${SELECT_ONGOING_ID} AND start_at < ?2
       UNION ALL SELECT attack_id FROM attack_treatments WHERE dated_at >= ?1 AND dated_at < ?2)`,
     [from, to],
   );
 }
 
-// instr, unlike LIKE, gives no character a special meaning.
-function holdsTerm(param: string): string {
-  const inNames = Object.values(TABLES).map(
-    ({ items, links, itemId }) => `candidate.id IN (
-      SELECT attack_id FROM ${links}
-      WHERE ${itemId} IN (SELECT id FROM ${items} WHERE instr(search_key, ${param})))`,
-  );
-  const inNotes = `EXISTS (
-    SELECT 1 FROM searchable_notes WHERE entry = candidate.entry AND instr(search_key, ${param}))`;
-  return `(${[...inNames, inNotes].join(' OR ')})`;
+/** Builds a condition: `candidate` links to an item of `kind` whose name contains `termParam`. */
+function buildNameCondition(kind: ItemKind, termParam: string): string {
+  const { links, itemId } = TABLES[kind];
+  const selectMatchingIds = `
+    SELECT id FROM ${buildItemNameJoin(kind)} WHERE instr(search_key, ${termParam})`;
+  // The first EXISTS is evaluated once and skips the link lookups if no name matches. The unary
+  // plus disables the index on the item id, so SQLite reads only the links of `candidate`.
+  return `EXISTS (${selectMatchingIds}) AND EXISTS (
+    SELECT 1 FROM ${links} WHERE attack_id = candidate.id AND +${itemId} IN (${selectMatchingIds}))`;
+}
+
+/** Builds a condition: a name or the notes of `candidate` contain `termParam`. */
+function buildTermCondition(termParam: string): string {
+  // instr has no wildcard characters, unlike LIKE.
+  return `(${buildNameCondition('trigger', termParam)}
+    OR ${buildNameCondition('symptom', termParam)}
+    OR ${buildNameCondition('treatment', termParam)}
+    OR EXISTS (
+      SELECT 1 FROM notes WHERE notes_id = candidate.notes_id AND instr(search_key, ${termParam})))`;
 }
 
 export function pageAttacks(
@@ -118,7 +133,8 @@ export function pageAttacks(
   { offset, limit, search = '' }: PageRequest,
 ): Promise<Attack[]> {
   const terms = searchTerms(search);
-  const matches = terms.map((_, index) => holdsTerm(`?${index + 3}`)).join(' AND ') || 'TRUE';
+  const matches =
+    terms.map((_, index) => buildTermCondition(`?${index + 3}`)).join(' AND ') || 'TRUE';
   return selectAttacks(
     db,
     `entry IN (

@@ -1,6 +1,5 @@
 import { endAsOf } from '../../domain/attackTimes';
 import { cleanDraft, cleanTime } from '../../domain/drafts';
-import { searchKey } from '../../domain/search';
 import { clampSeverity } from '../../domain/severity';
 import { draftErrors, endErrors } from '../../domain/validation';
 import type { Attack, AttackDraft, Instant } from '../../types/journal';
@@ -8,9 +7,9 @@ import { assertValid, found } from '../JournalError';
 import type { StoreSources } from '../JournalStore';
 import { getAttack, getOngoing } from './attackReads';
 import type { Connection } from './connection';
-import { recountUses } from './itemWrites';
 import { replaceTags, replaceUses } from './linkWrites';
-import { TABLES } from './tables';
+import { TABLES, TEXT_COLUMNS } from './tables';
+import { appendNotes } from './textWrites';
 
 async function isAnotherOngoing(db: Connection, id: string | undefined): Promise<boolean> {
   const ongoing = await getOngoing(db);
@@ -24,28 +23,34 @@ async function forgetEnding(db: Connection, id: string): Promise<void> {
 export async function saveAttack(
   db: Connection,
   sources: StoreSources,
-  given: AttackDraft,
+  input: AttackDraft,
 ): Promise<Attack> {
-  const draft = cleanDraft(given);
+  const draft = cleanDraft(input);
   const now = sources.now();
-  if (draft.id !== undefined) found(await getAttack(db, draft.id));
+  const previous = draft.id === undefined ? null : found(await getAttack(db, draft.id));
   assertValid(draftErrors(draft, now, await isAnotherOngoing(db, draft.id)));
 
   const { id = sources.newId(), startAt, endAt, severity, locations, notes } = draft;
   await db.runAsync(
-    `INSERT INTO attacks (id, start_at, end_at, severity, locations, notes, created_at, updated_at)
-    VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?7)
+    `INSERT INTO attacks (id, start_at, end_at, severity, locations, created_at, updated_at)
+    VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?6)
     ON CONFLICT (id) DO UPDATE
-    SET start_at = ?2, end_at = ?3, severity = ?4, locations = ?5, notes = ?6, updated_at = ?7`,
-    [id, startAt, endAt, severity, JSON.stringify(locations), notes, now],
+    SET start_at = ?2, end_at = ?3, severity = ?4, locations = ?5, updated_at = ?6`,
+    [id, startAt, endAt, severity, JSON.stringify(locations), now],
   );
-  await db.runAsync(
-    'REPLACE INTO searchable_notes (entry, search_key) SELECT entry, ? FROM attacks WHERE id = ?',
-    [searchKey(notes), id],
-  );
+  if (notes !== (previous?.notes ?? '')) {
+    const notesId = await appendNotes(db, notes);
+    await db.runAsync('UPDATE attacks SET notes_id = ? WHERE id = ?', [notesId, id]);
+  }
   await replaceTags(db, sources, 'trigger', id, draft.triggers);
   await replaceTags(db, sources, 'symptom', id, draft.symptoms);
-  await replaceUses(db, sources, { id, startAt, endAt }, draft.treatments);
+  await replaceUses(
+    db,
+    sources,
+    { id, startAt, endAt },
+    previous?.treatments ?? [],
+    draft.treatments,
+  );
   if (endAt === null) await forgetEnding(db, id);
 
   return found(await getAttack(db, id));
@@ -101,20 +106,15 @@ export async function stepSeverity(
 }
 
 export async function deleteAttack(db: Connection, id: string): Promise<void> {
-  const attack = await getAttack(db, id);
-  if (!attack) return;
-
-  const triggerIds = attack.triggers.map((trigger) => trigger.id);
-  const symptomIds = attack.symptoms.map((symptom) => symptom.id);
-  const treatmentIds = attack.treatments.map((use) => use.treatmentId);
   await db.runAsync('DELETE FROM attacks WHERE id = ?', [id]);
-  await recountUses(db, 'trigger', triggerIds);
-  await recountUses(db, 'symptom', symptomIds);
-  await recountUses(db, 'treatment', treatmentIds);
 }
 
-/** Every other table empties by cascade. */
+/** Empties every table. The link tables and just_ended are emptied by cascade. */
 export async function deleteAll(db: Connection): Promise<void> {
-  await db.runAsync('DELETE FROM attacks', []);
-  for (const { items } of Object.values(TABLES)) await db.runAsync(`DELETE FROM ${items}`, []);
+  const textTables = Object.keys(TEXT_COLUMNS);
+  const itemTables = Object.values(TABLES).map(({ items }) => items);
+  // The text tables come first, so that the erasure triggers have no rows to overwrite.
+  for (const table of [...textTables, 'attacks', ...itemTables]) {
+    await db.runAsync(`DELETE FROM ${table}`, []);
+  }
 }

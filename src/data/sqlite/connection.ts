@@ -7,22 +7,30 @@ export interface Connection {
   getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
 }
 
+/** Rolls back the open transaction of `db`, and succeeds if there is none. */
+export function rollBackTransaction(db: Connection): Promise<void> {
+  // ROLLBACK fails outside a transaction, for example after SQLITE_FULL has rolled back
+  // automatically. SAVEPOINT opens a transaction in that case.
+  return db.execAsync('SAVEPOINT before_rollback; ROLLBACK');
+}
+
 /**
- * expo-sqlite's own helpers won't do: one lets overlapping calls commit each other's halves, and
- * the other works on a second connection, where foreign keys are off.
+ * Runs `operation` in one transaction on `db`. expo-sqlite's helpers are unsafe here:
+ * `withTransactionAsync` lets overlapping calls commit partial writes, and
+ * `withExclusiveTransactionAsync` opens a second connection with foreign keys off.
  */
-export async function inTransaction<Result>(
+export async function runInTransaction<Result>(
   db: Connection,
-  work: () => Promise<Result>,
+  operation: () => Promise<Result>,
 ): Promise<Result> {
   try {
     await db.execAsync('BEGIN IMMEDIATE');
-    const result = await work();
+    const result = await operation();
     await db.execAsync('COMMIT');
     return result;
   } catch (error) {
-    // A full database rolls back by itself, and ROLLBACK's complaint would hide the real error.
-    await db.execAsync('ROLLBACK').catch(() => undefined);
+    // A rollback error must not mask the original error.
+    await rollBackTransaction(db).catch(() => undefined);
     throw error;
   }
 }

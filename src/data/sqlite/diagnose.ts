@@ -1,28 +1,32 @@
 import { JournalError, type JournalErrorCode } from '../JournalError';
 import type { Connection } from './connection';
 
-const DAMAGE = /file is not a database|disk image is malformed|malformed database schema/i;
+const CORRUPTION_MESSAGE =
+  /file is not a database|disk image is malformed|malformed database schema|unsupported file format/i;
 
 async function isDamaged(db: Connection): Promise<boolean> {
   try {
-    // Only execAsync keeps SQLite's reason on every platform, and only getAllAsync gives rows.
-    await db.execAsync('PRAGMA quick_check(1)');
-    const [row] = await db.getAllAsync<{ quick_check: string }>('PRAGMA quick_check(1)', []);
-    return row?.quick_check !== 'ok';
+    // Only execAsync reports SQLite's error message on every platform, but it returns no rows.
+    await db.execAsync('PRAGMA integrity_check(1)');
+    const [row] = await db.getAllAsync<{ integrity_check: string }>(
+      'PRAGMA integrity_check(1)',
+      [],
+    );
+    return row?.integrity_check !== 'ok';
   } catch (error) {
-    return DAMAGE.test(String(error));
+    return CORRUPTION_MESSAGE.test(String(error));
   }
 }
 
 /**
- * The typed error for a failed read or open. The person may discard a damaged journal, so it is
- * only called that when SQLite itself says so.
+ * Converts `error` to a `JournalError`. The user may discard a damaged journal, so the code is
+ * `damaged` only if SQLite reports corruption, and `fallbackCode` otherwise.
  */
-export async function diagnose(
+export async function classifyError(
   db: Connection,
   error: unknown,
-  otherwise: JournalErrorCode,
+  fallbackCode: JournalErrorCode,
 ): Promise<JournalError> {
   if (error instanceof JournalError) return error;
-  return new JournalError((await isDamaged(db)) ? 'damaged' : otherwise);
+  return new JournalError((await isDamaged(db)) ? 'damaged' : fallbackCode);
 }

@@ -1,7 +1,7 @@
 import { compareByUse, nameKey } from '../../domain/names';
 import type { Item, ItemKind, TagKind, Treatment } from '../../types/journal';
 import type { Connection } from './connection';
-import { TABLES } from './tables';
+import { buildItemNameJoin, TABLES } from './tables';
 
 type Row<Record extends Item> = Omit<Record, 'hidden'> & { hidden: 0 | 1 };
 
@@ -13,16 +13,19 @@ function toItems<Stored extends Row<Item>>(rows: Stored[]): (Omit<Stored, 'hidde
 
 export async function listTags(db: Connection, kind: TagKind): Promise<Item[]> {
   return toItems(
-    await db.getAllAsync<Row<Item>>(`SELECT ${ITEM_COLUMNS} FROM ${TABLES[kind].items}`, []),
+    await db.getAllAsync<Row<Item>>(`SELECT ${ITEM_COLUMNS} FROM ${buildItemNameJoin(kind)}`, []),
   );
 }
 
 export async function listTreatments(db: Connection): Promise<Treatment[]> {
+  // SQLite uses attack_treatments_by_item only if `dose_id IS NULL` appears exactly as indexed.
   const rows = await db.getAllAsync<Row<Treatment>>(
     `SELECT ${ITEM_COLUMNS}, type, (
-      SELECT dose FROM attack_treatments WHERE treatment_id = treatments.id AND dose IS NOT NULL
-      ORDER BY dated_at DESC, position DESC, dose DESC LIMIT 1
-    ) AS lastDose FROM treatments`,
+      SELECT dose FROM attack_treatments JOIN doses USING (dose_id)
+      WHERE treatment_id = treatments.id AND (dose_id IS NULL) = 0
+      ORDER BY dated_at DESC, (SELECT entry FROM attacks WHERE id = attack_id) DESC, position DESC
+      LIMIT 1
+    ) AS lastDose FROM ${buildItemNameJoin('treatment')}`,
     [],
   );
   return toItems(rows);
@@ -34,7 +37,7 @@ export async function findItemId(
   name: string,
 ): Promise<string | undefined> {
   const [row] = await db.getAllAsync<{ id: string }>(
-    `SELECT id FROM ${TABLES[kind].items} WHERE name_key = ?`,
+    `SELECT id FROM ${buildItemNameJoin(kind)} WHERE name_key = ?`,
     [nameKey(name)],
   );
   return row?.id;

@@ -1,5 +1,4 @@
-import { nameError, nameKey } from '../../domain/names';
-import { searchKey } from '../../domain/search';
+import { nameError } from '../../domain/names';
 import { cleanLine } from '../../domain/text';
 import { guessTreatmentType } from '../../domain/treatmentTypes';
 import type { ItemKind, TreatmentType } from '../../types/journal';
@@ -8,6 +7,7 @@ import type { StoreSources } from '../JournalStore';
 import type { Connection } from './connection';
 import { findItemId } from './itemReads';
 import { TABLES } from './tables';
+import { appendName } from './textWrites';
 
 async function assertExists(db: Connection, kind: ItemKind, id: string): Promise<void> {
   const [row] = await db.getAllAsync(`SELECT 1 FROM ${TABLES[kind].items} WHERE id = ?`, [id]);
@@ -32,26 +32,11 @@ export async function findOrCreateItem(
 
   const id = sources.newId();
   await db.runAsync(
-    `INSERT INTO ${TABLES[kind].items} (id, name, name_key, search_key, created_at)
-    VALUES (?, ?, ?, ?, ?)`,
-    [id, name, nameKey(name), searchKey(name), sources.now()],
+    `INSERT INTO ${TABLES[kind].items} (id, name_id, created_at) VALUES (?, ?, ?)`,
+    [id, await appendName(db, name), sources.now()],
   );
   if (kind === 'treatment') await guessMissingType(db, id, name);
   return { id, isNew: true };
-}
-
-export async function recountUses(
-  db: Connection,
-  kind: ItemKind,
-  ids: readonly string[],
-): Promise<void> {
-  if (ids.length === 0) return;
-  const { items, links, itemId } = TABLES[kind];
-  await db.runAsync(
-    `UPDATE ${items} SET use_count = (SELECT count(*) FROM ${links} WHERE ${itemId} = ${items}.id)
-    WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
-  );
 }
 
 export async function renameItem(
@@ -63,13 +48,13 @@ export async function renameItem(
   await assertExists(db, kind, id);
   if (nameError(text)) throw new JournalError('invalid');
   const name = cleanLine(text);
-  const holder = await findItemId(db, kind, name);
-  if (holder !== undefined && holder !== id) throw new JournalError('name_taken');
+  const existingId = await findItemId(db, kind, name);
+  if (existingId !== undefined && existingId !== id) throw new JournalError('name_taken');
 
-  await db.runAsync(
-    `UPDATE ${TABLES[kind].items} SET name = ?, name_key = ?, search_key = ? WHERE id = ?`,
-    [name, nameKey(name), searchKey(name), id],
-  );
+  await db.runAsync(`UPDATE ${TABLES[kind].items} SET name_id = ? WHERE id = ?`, [
+    await appendName(db, name),
+    id,
+  ]);
   if (kind === 'treatment') await guessMissingType(db, id, name);
 }
 
@@ -100,8 +85,9 @@ export async function deleteItem(db: Connection, kind: ItemKind, id: string): Pr
 }
 
 // A treatment may be taken several times in an attack, so only an identical use is a duplicate.
-const SAME_USE = `AND kept.dose IS merged.dose AND kept.taken_at IS merged.taken_at
-  AND kept.helped = merged.helped`;
+const SAME_USE = `AND kept.taken_at IS merged.taken_at AND kept.helped = merged.helped
+  AND (SELECT dose FROM doses WHERE dose_id = kept.dose_id)
+    IS (SELECT dose FROM doses WHERE dose_id = merged.dose_id)`;
 
 export async function mergeItems(
   db: Connection,
@@ -115,9 +101,10 @@ export async function mergeItems(
 
   const { links, itemId } = TABLES[kind];
   const ids = [fromId, intoId];
+  // The unary plus disables the index on the item id, so SQLite reads only one attack's links.
   await db.runAsync(
     `DELETE FROM ${links} AS merged WHERE ${itemId} = ?1 AND EXISTS (
-      SELECT 1 FROM ${links} kept WHERE kept.${itemId} = ?2 AND kept.attack_id = merged.attack_id
+      SELECT 1 FROM ${links} kept WHERE +kept.${itemId} = ?2 AND kept.attack_id = merged.attack_id
       ${kind === 'treatment' ? SAME_USE : ''})`,
     ids,
   );
@@ -130,5 +117,4 @@ export async function mergeItems(
     );
   }
   await deleteItem(db, kind, fromId);
-  await recountUses(db, kind, [intoId]);
 }

@@ -1,38 +1,22 @@
-import { dateOfUse } from '../../domain/doses';
-import type { AttackTimes, ItemKind, TagKind, TreatmentDraft } from '../../types/journal';
+import isEqual from 'fast-deep-equal';
+import { getUseInstant } from '../../domain/doses';
+import type { AttackTimes, AttackTreatment, TagKind, TreatmentDraft } from '../../types/journal';
 import type { StoreSources } from '../JournalStore';
 import type { Connection } from './connection';
-import { findOrCreateItem, recountUses } from './itemWrites';
+import { findOrCreateItem } from './itemWrites';
 import { TABLES } from './tables';
+import { appendDose } from './textWrites';
 
 type StoredAttack = AttackTimes & { id: string };
 
-interface Link {
-  id: string;
-  itemId: string;
+type StoredUse = Pick<AttackTreatment, 'id' | 'treatmentId' | 'dose' | 'takenAt' | 'helped'>;
+
+function pickStoredFields({ id, treatmentId, dose, takenAt, helped }: StoredUse): StoredUse {
+  return { id, treatmentId, dose, takenAt, helped };
 }
 
-/**
- * Swaps an attack's links of one kind for those that `insert` writes, and recounts the items of
- * both. `insert` is shown the old links so that one that stays can keep its id.
- */
-async function replaceLinks(
-  db: Connection,
-  kind: ItemKind,
-  attackId: string,
-  insert: (old: readonly Link[]) => Promise<string[]>,
-): Promise<void> {
-  const { links, itemId } = TABLES[kind];
-  const old = await db.getAllAsync<Link>(
-    `SELECT id, ${itemId} AS itemId FROM ${links} WHERE attack_id = ?`,
-    [attackId],
-  );
-  if (old.length > 0) await db.runAsync(`DELETE FROM ${links} WHERE attack_id = ?`, [attackId]);
-  const linkedIds = await insert(old);
-  await recountUses(db, kind, [...old.map((link) => link.itemId), ...linkedIds]);
-}
-
-export function replaceTags(
+/** Links `attackId` to exactly the items in `names`, in that order. Retained links keep their ids. */
+export async function replaceTags(
   db: Connection,
   sources: StoreSources,
   kind: TagKind,
@@ -40,51 +24,70 @@ export function replaceTags(
   names: readonly string[],
 ): Promise<void> {
   const { links, itemId } = TABLES[kind];
-  return replaceLinks(db, kind, attackId, async (old) => {
-    const itemIds: string[] = [];
-    for (const [position, name] of names.entries()) {
-      const item = await findOrCreateItem(db, sources, kind, name);
-      const id = old.find((link) => link.itemId === item.id)?.id ?? sources.newId();
-      await db.runAsync(
-        `INSERT INTO ${links} (id, attack_id, ${itemId}, position) VALUES (?, ?, ?, ?)`,
-        [id, attackId, item.id, position],
-      );
-      itemIds.push(item.id);
-    }
-    return itemIds;
-  });
+  const previousLinks = await db.getAllAsync<{ id: string; tagId: string }>(
+    `SELECT id, ${itemId} AS tagId FROM ${links} WHERE attack_id = ? ORDER BY position`,
+    [attackId],
+  );
+  const previousTagIds = previousLinks.map((link) => link.tagId);
+  const tagIds: string[] = [];
+  for (const name of names) {
+    const tag = await findOrCreateItem(db, sources, kind, name);
+    tagIds.push(tag.id);
+  }
+  if (isEqual(tagIds, previousTagIds)) return;
+
+  if (previousLinks.length > 0) {
+    await db.runAsync(`DELETE FROM ${links} WHERE attack_id = ?`, [attackId]);
+  }
+  for (const [position, tagId] of tagIds.entries()) {
+    const id = previousLinks.find((link) => link.tagId === tagId)?.id ?? sources.newId();
+    await db.runAsync(
+      `INSERT INTO ${links} (id, attack_id, ${itemId}, position) VALUES (?, ?, ?, ?)`,
+      [id, attackId, tagId, position],
+    );
+  }
 }
 
+/** Inserts `use` after the last treatment use of `attack`. */
 export async function appendUse(
   db: Connection,
   attack: StoredAttack,
-  use: Required<TreatmentDraft>,
-  treatmentId: string,
+  use: StoredUse,
 ): Promise<void> {
+  const doseId = await appendDose(db, use.dose);
+  const datedAt = getUseInstant(use, attack);
   await db.runAsync(
     `INSERT INTO attack_treatments
-      (id, attack_id, treatment_id, dose, taken_at, dated_at, helped, position)
+      (id, attack_id, treatment_id, dose_id, taken_at, dated_at, helped, position)
     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7,
       (SELECT coalesce(max(position) + 1, 0) FROM attack_treatments WHERE attack_id = ?2))`,
-    [use.id, attack.id, treatmentId, use.dose, use.takenAt, dateOfUse(use, attack), use.helped],
+    [use.id, attack.id, use.treatmentId, doseId, use.takenAt, datedAt, use.helped],
   );
 }
 
-export function replaceUses(
+/**
+ * Replaces `previousUses` of `attack` with `drafts`, in that order. A draft keeps its id only if
+ * that id is in `previousUses` and no earlier draft has it.
+ */
+export async function replaceUses(
   db: Connection,
   sources: StoreSources,
   attack: StoredAttack,
-  uses: readonly TreatmentDraft[],
+  previousUses: readonly StoredUse[],
+  drafts: readonly TreatmentDraft[],
 ): Promise<void> {
-  return replaceLinks(db, 'treatment', attack.id, async (old) => {
-    const freeIds = new Set(old.map((link) => link.id));
-    const itemIds: string[] = [];
-    for (const use of uses) {
-      const item = await findOrCreateItem(db, sources, 'treatment', use.name);
-      const id = use.id !== undefined && freeIds.delete(use.id) ? use.id : sources.newId();
-      await appendUse(db, attack, { ...use, id }, item.id);
-      itemIds.push(item.id);
-    }
-    return itemIds;
-  });
+  const reusableIds = new Set(previousUses.map((use) => use.id));
+  const uses: StoredUse[] = [];
+  for (const draft of drafts) {
+    const treatment = await findOrCreateItem(db, sources, 'treatment', draft.name);
+    const id = draft.id !== undefined && reusableIds.has(draft.id) ? draft.id : sources.newId();
+    reusableIds.delete(id);
+    uses.push(pickStoredFields({ ...draft, id, treatmentId: treatment.id }));
+  }
+  if (isEqual(uses, previousUses.map(pickStoredFields))) return;
+
+  if (previousUses.length > 0) {
+    await db.runAsync('DELETE FROM attack_treatments WHERE attack_id = ?', [attack.id]);
+  }
+  for (const use of uses) await appendUse(db, attack, use);
 }

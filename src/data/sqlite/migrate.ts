@@ -1,5 +1,5 @@
 import { JournalError } from '../JournalError';
-import { inTransaction, type Connection } from './connection';
+import { runInTransaction, type Connection } from './connection';
 
 /** Runs the steps that the journal lacks, all or none. A file that isn't ours is left as it is. */
 export async function migrate(db: Connection, steps: readonly string[]): Promise<void> {
@@ -13,7 +13,7 @@ export async function migrate(db: Connection, steps: readonly string[]): Promise
   }
   if (file.version === steps.length) return;
 
-  await inTransaction(db, async () => {
+  await runInTransaction(db, async () => {
     for (const step of steps.slice(file.version)) await db.execAsync(step);
     await db.execAsync(`PRAGMA user_version = ${steps.length}`);
   });

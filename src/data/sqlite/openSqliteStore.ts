@@ -1,82 +1,100 @@
 import { createQueue } from '../../utils/queue';
 import { monthPeriod } from '../../utils/time';
-import { JournalError } from '../JournalError';
+import type { JournalErrorCode } from '../JournalError';
 import type { JournalStore, StoreSources } from '../JournalStore';
 import * as attackReads from './attackReads';
 import * as attackWrites from './attackWrites';
-import { inTransaction, type Connection } from './connection';
-import { diagnose } from './diagnose';
+import { rollBackTransaction, runInTransaction, type Connection } from './connection';
+import { classifyError } from './diagnose';
 import * as itemReads from './itemReads';
 import * as itemWrites from './itemWrites';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import * as useWrites from './treatmentUseWrites';
 
-// The journal mode stays at its default, because a write-ahead log would keep deleted text.
-const SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON';
+// journal_mode stays DELETE, because a write-ahead log would retain deleted text.
+// temp_store keeps the copies made by compaction and VACUUM out of temporary files.
+// cache_size is 32 MB: a large merge overflows the default 2 MB, and each cache spill syncs.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32000`;
 
-/** Brings the file up to the current format. The store must be the connection's only user. */
+/** Migrates `db` to the current schema and returns its store, which must be its only user. */
 export async function openSqliteStore(
   db: Connection,
   sources: StoreSources,
 ): Promise<JournalStore> {
   try {
-    await db.execAsync(SETTINGS);
+    await db.execAsync(CONNECTION_PRAGMAS);
     await migrate(db, MIGRATIONS);
   } catch (error) {
-    throw await diagnose(db, error, 'open_failed');
+    throw await classifyError(db, error, 'open_failed');
   }
 
-  // Reads wait their turn too: on one connection they would see a transaction's unfinished work.
+  // Reads are queued too, because on one connection they would see uncommitted rows.
   const enqueue = createQueue();
+  let needsRollback = false;
 
-  const read = <Result>(query: () => Promise<Result>): Promise<Result> =>
-    enqueue(() =>
-      query().catch(async (error: unknown) => {
-        throw await diagnose(db, error, 'read_failed');
-      }),
-    );
-
-  const write = <Result>(change: () => Promise<Result>): Promise<Result> =>
-    enqueue(() => inTransaction(db, change)).catch((error: unknown) => {
-      throw error instanceof JournalError ? error : new JournalError('write_failed');
+  function runQueued<Result>(
+    operation: () => Promise<Result>,
+    fallbackCode: JournalErrorCode,
+  ): Promise<Result> {
+    return enqueue(async () => {
+      try {
+        // The previous call's transaction is still open if its ROLLBACK also failed.
+        if (needsRollback) await rollBackTransaction(db);
+        needsRollback = false;
+        return await operation();
+      } catch (error) {
+        needsRollback = true;
+        throw await classifyError(db, error, fallbackCode);
+      }
     });
+  }
+
+  const runRead = <Result>(operation: () => Promise<Result>): Promise<Result> =>
+    runQueued(operation, 'read_failed');
+
+  const runWrite = <Result>(operation: () => Promise<Result>): Promise<Result> =>
+    runQueued(() => runInTransaction(db, operation), 'write_failed');
 
   return {
     listAttacks: (month, triggerId) =>
-      read(() => attackReads.listAttacksStarting(db, monthPeriod(month), triggerId ?? null)),
-    listAttacksTouching: (period) => read(() => attackReads.listAttacksTouching(db, period)),
-    pageAttacks: (request) => read(() => attackReads.pageAttacks(db, request)),
-    getAttack: (id) => read(() => attackReads.getAttack(db, id)),
-    getOngoing: () => read(() => attackReads.getOngoing(db)),
-    getJustEnded: () => read(() => attackReads.getJustEnded(db)),
-    getFirstStart: () => read(() => attackReads.getFirstStart(db)),
-    listTriggers: () => read(() => itemReads.listTags(db, 'trigger')),
-    listSymptoms: () => read(() => itemReads.listTags(db, 'symptom')),
-    listTreatments: () => read(() => itemReads.listTreatments(db)),
-    countAttacksWith: (...args) => read(() => itemReads.countAttacksWith(db, ...args)),
+      runRead(() => attackReads.listAttacksStarting(db, monthPeriod(month), triggerId ?? null)),
+    listAttacksTouching: (period) => runRead(() => attackReads.listAttacksTouching(db, period)),
+    pageAttacks: (request) => runRead(() => attackReads.pageAttacks(db, request)),
+    getAttack: (id) => runRead(() => attackReads.getAttack(db, id)),
+    getOngoing: () => runRead(() => attackReads.getOngoing(db)),
+    getJustEnded: () => runRead(() => attackReads.getJustEnded(db)),
+    getFirstStart: () => runRead(() => attackReads.getFirstStart(db)),
+    listTriggers: () => runRead(() => itemReads.listTags(db, 'trigger')),
+    listSymptoms: () => runRead(() => itemReads.listTags(db, 'symptom')),
+    listTreatments: () => runRead(() => itemReads.listTreatments(db)),
+    countAttacksWith: (...args) => runRead(() => itemReads.countAttacksWith(db, ...args)),
 
-    saveAttack: (draft) => write(() => attackWrites.saveAttack(db, sources, draft)),
-    endAttack: (...args) => write(() => attackWrites.endAttack(db, sources, ...args)),
-    setEnd: (...args) => write(() => attackWrites.setEnd(db, sources, ...args)),
-    stepSeverity: (...args) => write(() => attackWrites.stepSeverity(db, sources, ...args)),
-    dismissJustEnded: () => write(() => attackWrites.dismissJustEnded(db)),
-    deleteAttack: (id) => write(() => attackWrites.deleteAttack(db, id)),
+    saveAttack: (draft) => runWrite(() => attackWrites.saveAttack(db, sources, draft)),
+    endAttack: (...args) => runWrite(() => attackWrites.endAttack(db, sources, ...args)),
+    setEnd: (...args) => runWrite(() => attackWrites.setEnd(db, sources, ...args)),
+    stepSeverity: (...args) => runWrite(() => attackWrites.stepSeverity(db, sources, ...args)),
+    dismissJustEnded: () => runWrite(() => attackWrites.dismissJustEnded(db)),
+    deleteAttack: (id) => runWrite(() => attackWrites.deleteAttack(db, id)),
 
-    addTreatmentUse: (...args) => write(() => useWrites.addTreatmentUse(db, sources, ...args)),
-    undoTreatmentUse: (added) => write(() => useWrites.undoTreatmentUse(db, sources, added)),
-    rateTreatmentUse: (...args) => write(() => useWrites.rateTreatmentUse(db, sources, ...args)),
+    addTreatmentUse: (...args) => runWrite(() => useWrites.addTreatmentUse(db, sources, ...args)),
+    undoTreatmentUse: (added) => runWrite(() => useWrites.undoTreatmentUse(db, sources, added)),
+    rateTreatmentUse: (...args) => runWrite(() => useWrites.rateTreatmentUse(db, sources, ...args)),
 
-    renameItem: (...args) => write(() => itemWrites.renameItem(db, ...args)),
-    hideItem: (...args) => write(() => itemWrites.hideItem(db, ...args)),
-    setTreatmentType: (...args) => write(() => itemWrites.setTreatmentType(db, ...args)),
-    mergeItems: (...args) => write(() => itemWrites.mergeItems(db, ...args)),
-    deleteItem: (...args) => write(() => itemWrites.deleteItem(db, ...args)),
+    renameItem: (...args) => runWrite(() => itemWrites.renameItem(db, ...args)),
+    hideItem: (...args) => runWrite(() => itemWrites.hideItem(db, ...args)),
+    setTreatmentType: (...args) => runWrite(() => itemWrites.setTreatmentType(db, ...args)),
+    mergeItems: (...args) => runWrite(() => itemWrites.mergeItems(db, ...args)),
+    deleteItem: (...args) => runWrite(() => itemWrites.deleteItem(db, ...args)),
 
     async deleteAll() {
-      await write(() => attackWrites.deleteAll(db));
-      // The rows are gone and their pages zeroed, so failing to shrink the file is no failed delete.
-      await enqueue(() => db.execAsync('VACUUM')).catch(() => undefined);
+      await runWrite(() => attackWrites.deleteAll(db));
+      // The delete is committed and its pages are zeroed. VACUUM only shrinks the file.
+      await runQueued(() => db.execAsync('VACUUM'), 'write_failed').catch(() => undefined);
     },
   };
 }

@@ -1,21 +1,19 @@
 import { cleanTreatmentDraft } from '../../domain/drafts';
-import { treatmentErrors } from '../../domain/validation';
-import type { AttackTreatment, Helped, TreatmentDraft } from '../../types/journal';
+import { validateTreatmentUses } from '../../domain/validation';
+import type { Helped, TreatmentDraft } from '../../types/journal';
 import { assertValid, found } from '../JournalError';
 import type { AddedUse, StoreSources } from '../JournalStore';
 import { getAttack } from './attackReads';
 import type { Connection } from './connection';
-import { findOrCreateItem, recountUses } from './itemWrites';
+import { findOrCreateItem } from './itemWrites';
 import { appendUse } from './linkWrites';
 
-type UseOwners = Pick<AttackTreatment, 'attackId' | 'treatmentId'>;
-
-async function findUse(db: Connection, id: string): Promise<UseOwners | undefined> {
-  const [use] = await db.getAllAsync<UseOwners>(
-    'SELECT attack_id AS attackId, treatment_id AS treatmentId FROM attack_treatments WHERE id = ?',
-    [id],
+async function findAttackIdByUse(db: Connection, useId: string): Promise<string | undefined> {
+  const [row] = await db.getAllAsync<{ attackId: string }>(
+    'SELECT attack_id AS attackId FROM attack_treatments WHERE id = ?',
+    [useId],
   );
-  return use;
+  return row?.attackId;
 }
 
 async function markUpdated(db: Connection, sources: StoreSources, attackId: string): Promise<void> {
@@ -26,34 +24,30 @@ export async function addTreatmentUse(
   db: Connection,
   sources: StoreSources,
   attackId: string,
-  given: TreatmentDraft,
+  draft: TreatmentDraft,
 ): Promise<AddedUse> {
   const attack = found(await getAttack(db, attackId));
-  const use = cleanTreatmentDraft(given);
-  assertValid(treatmentErrors([use]));
+  const use = cleanTreatmentDraft(draft);
+  assertValid(validateTreatmentUses([use]));
 
   const treatment = await findOrCreateItem(db, sources, 'treatment', use.name);
   const useId = sources.newId();
-  await appendUse(db, attack, { ...use, id: useId }, treatment.id);
-  await recountUses(db, 'treatment', [treatment.id]);
+  await appendUse(db, attack, { ...use, id: useId, treatmentId: treatment.id });
   await markUpdated(db, sources, attackId);
-  return { useId, isNewTreatment: treatment.isNew };
+  return { useId, newTreatmentId: treatment.isNew ? treatment.id : null };
 }
 
 export async function undoTreatmentUse(
   db: Connection,
   sources: StoreSources,
-  { useId, isNewTreatment }: AddedUse,
+  { useId, newTreatmentId }: AddedUse,
 ): Promise<void> {
-  const use = await findUse(db, useId);
-  if (!use) return;
+  const attackId = await findAttackIdByUse(db, useId);
+  if (attackId === undefined) return;
 
   await db.runAsync('DELETE FROM attack_treatments WHERE id = ?', [useId]);
-  await recountUses(db, 'treatment', [use.treatmentId]);
-  if (isNewTreatment) {
-    await db.runAsync('DELETE FROM treatments WHERE id = ? AND use_count = 0', [use.treatmentId]);
-  }
-  await markUpdated(db, sources, use.attackId);
+  await db.runAsync('DELETE FROM treatments WHERE id = ? AND use_count = 0', [newTreatmentId]);
+  await markUpdated(db, sources, attackId);
 }
 
 export async function rateTreatmentUse(
@@ -62,7 +56,7 @@ export async function rateTreatmentUse(
   useId: string,
   helped: Helped,
 ): Promise<void> {
-  const { attackId } = found(await findUse(db, useId));
+  const attackId = found(await findAttackIdByUse(db, useId));
   await db.runAsync('UPDATE attack_treatments SET helped = ? WHERE id = ?', [helped, useId]);
   await markUpdated(db, sources, attackId);
 }
