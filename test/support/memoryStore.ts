@@ -84,10 +84,11 @@ export function createMemoryStore({
     ...{ id, dose, takenAt, helped },
   });
 
-  function setEnd(id, at) {
+  function setEnd(id, instant) {
     const attack = found(attackBy(id));
-    update(attack, { endAt: cleanTime(at) });
-    assertValid(endErrors(attack, isAnotherOngoing(id)));
+    const endAt = cleanTime(instant);
+    assertValid(endErrors({ startAt: attack.startAt, endAt }, isAnotherOngoing(id)));
+    update(attack, { endAt });
   }
 
   function deleteItem(kind, id) {
