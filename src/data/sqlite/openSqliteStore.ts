@@ -8,18 +8,17 @@ import { rollBackTransaction, runInTransaction, type Connection } from './connec
 import { classifyError } from './diagnose';
 import * as itemReads from './itemReads';
 import * as itemWrites from './itemWrites';
-import { migrate } from './migrate';
+import { applyMigrations } from './migrate';
 import { MIGRATIONS } from './migrations';
 import * as useWrites from './treatmentUseWrites';
 
 // journal_mode stays DELETE, because a write-ahead log would retain deleted text.
 // temp_store keeps the copies made by compaction and VACUUM out of temporary files.
+const ERASURE_PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY';
+
 // cache_size is 32 MB: a large merge overflows the default 2 MB, and each cache spill syncs.
-const CONNECTION_PRAGMAS = `
-  PRAGMA foreign_keys = ON;
-  PRAGMA secure_delete = ON;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -32000`;
+// It loads the schema, so it must follow the version check in applyMigrations.
+const POST_MIGRATION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000';
 
 /** Migrates `db` to the current schema and returns its store, which must be its only user. */
 export async function openSqliteStore(
@@ -27,8 +26,9 @@ export async function openSqliteStore(
   sources: StoreSources,
 ): Promise<JournalStore> {
   try {
-    await db.execAsync(CONNECTION_PRAGMAS);
-    await migrate(db, MIGRATIONS);
+    await db.execAsync(ERASURE_PRAGMAS);
+    await applyMigrations(db, MIGRATIONS);
+    await db.execAsync(POST_MIGRATION_PRAGMAS);
   } catch (error) {
     throw await classifyError(db, error, 'open_failed');
   }
