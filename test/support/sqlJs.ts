@@ -2,6 +2,13 @@ import initSqlJs from 'sql.js';
 import type { Database, JournalFile } from '../../src/data/journal';
 import type { SqlValue } from '../../src/data/sqlite/connection';
 
+// Closing a sql.js database deletes its file, so closeAsync resets the connection state instead.
+const RESET_CONNECTION = `
+  SAVEPOINT before_close;
+  ROLLBACK;
+  PRAGMA foreign_keys = OFF;
+  PRAGMA secure_delete = OFF`;
+
 let engine: ReturnType<typeof initSqlJs> | undefined;
 
 /**
@@ -49,7 +56,7 @@ export async function createSqlJsFile(contents?: Uint8Array) {
         if (!isOpen) throw new Error('Access to closed resource');
         isOpen = false;
         openConnections -= 1;
-        sqlite.export();
+        sqlite.exec(RESET_CONNECTION);
       },
     };
   }
@@ -76,15 +83,11 @@ export async function createSqlJsFile(contents?: Uint8Array) {
       );
     },
 
-    /** sql.js reopens the database to export it, so the connection's settings are put back. */
-    bytes(): Uint8Array {
-      const settings = ['foreign_keys', 'secure_delete'].map(
-        (name) => `PRAGMA ${name} = ${query(`PRAGMA ${name}`)[0]?.[name]}`,
-      );
-      const exported = sqlite.export();
-      sqlite.exec(settings.join(';'));
-      return exported;
-    },
+    /**
+     * Returns a copy of every page, including unused space and free pages. sql.js uses SQLite's
+     * backup API for this, which throws if the header or the schema is corrupt.
+     */
+    bytes: (): Uint8Array => sqlite.export(),
 
     /** Fails the nth statement from now, counting from 1, without running it. */
     failStatement(nth: number): void {
@@ -98,3 +101,5 @@ export async function createSqlJsFile(contents?: Uint8Array) {
     },
   };
 }
+
+export type SqlJsFile = Awaited<ReturnType<typeof createSqlJsFile>>;

@@ -2,7 +2,7 @@ import { createJournal } from '../../src/data/journal';
 import { JournalError, type JournalErrorCode } from '../../src/data/JournalError';
 import type { JournalStore } from '../../src/data/JournalStore';
 import type { Attack, Item, ItemKind } from '../../src/types/journal';
-import { createClock, createSources } from './builders';
+import { createClock, createIdGenerator, createSources } from './builders';
 import { createMemoryStore } from './memoryStore';
 import { createSqlJsFile } from './sqlJs';
 
@@ -10,11 +10,14 @@ export type Clock = ReturnType<typeof createClock>;
 
 export const ITEM_KINDS: readonly ItemKind[] = ['trigger', 'symptom', 'treatment'];
 
+// Shared by all SQLite stores, so that a reopened file is never given an id that it contains.
+const newId = createIdGenerator();
+
 /** Opens the SQLite store on a copy of `fileBytes`, or on an empty file if it is omitted. */
 export async function setUpSqliteStore(fileBytes?: Uint8Array) {
   const clock = createClock();
   const file = await createSqlJsFile(fileBytes);
-  return { clock, file, store: await createJournal(file, createSources(clock)).open() };
+  return { clock, file, store: await createJournal(file, { now: clock.now, newId }).open() };
 }
 
 export async function setUpMemoryStore() {
