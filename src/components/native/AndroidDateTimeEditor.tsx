@@ -3,7 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 import { useClock } from '../../contexts/ClockContext';
 import type { DateTimeEditorProps } from '../../contexts/PartsContext';
 
-/** Android has no picker for both, so its date dialog leads on to its time dialog. */
+type DialogMode = 'date' | 'time';
+
+/** Opens the date dialog and then the time dialog, because Android has no `datetime` mode. */
 export function AndroidDateTimeEditor({
   value,
   onChange,
@@ -12,26 +14,44 @@ export function AndroidDateTimeEditor({
 }: DateTimeEditorProps): null {
   const { uses24Hour, firstWeekday } = useClock();
 
-  const open = useEffectEvent(() => {
-    const ask = (mode: 'date' | 'time', from: Date, onPicked: (picked: Date) => void): void =>
+  const startEditing = useEffectEvent(() => {
+    let isMounted = true;
+    let activeMode: DialogMode | undefined;
+
+    function openDialog(mode: DialogMode, initial: Date, onConfirm: (date: Date) => void): void {
+      function handleClose(selected?: Date): void {
+        if (!isMounted) return;
+        activeMode = undefined;
+        if (selected) onConfirm(selected);
+        else onCancel();
+      }
+
+      activeMode = mode;
       DateTimePickerAndroid.open({
         mode,
-        value: from,
+        value: initial,
         is24Hour: uses24Hour,
         firstDayOfWeek: firstWeekday,
-        onValueChange: (_, picked) => onPicked(picked),
-        onDismiss: onCancel,
-        onError: onCancel,
+        onValueChange: (_, selected) => handleClose(selected),
+        onDismiss: () => handleClose(),
+        onError: () => handleClose(),
       });
+    }
 
-    ask('date', new Date(value), (date) =>
-      ask('time', date, (dateAndTime) => {
-        onChange(dateAndTime.getTime());
+    openDialog('date', new Date(value), (date) =>
+      openDialog('time', date, (dateTime) => {
+        onChange(dateTime.getTime());
         onDone();
       }),
     );
+
+    // The Activity owns the dialog, which stays open after unmount unless it is dismissed.
+    return () => {
+      isMounted = false;
+      if (activeMode) void DateTimePickerAndroid.dismiss(activeMode);
+    };
   });
 
-  useEffect(() => open(), []);
+  useEffect(() => startEditing(), []);
   return null;
 }
