@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { cleanDraft, draftOf, newDraft } from '../domain/drafts';
 import { takenAtNotices, timeNotices } from '../domain/notices';
@@ -57,8 +58,13 @@ export function useAttackForm(attack?: Attack): AttackFormModel {
   function save(): void {
     if (isSent) return;
     const draft = draftToSave(store.getState());
-    if (draftErrors(draft, now, isAnotherOngoing).length > 0) setRefusals((count) => count + 1);
-    else run(draft);
+    const [firstError] = draftErrors(draft, now, isAnotherOngoing);
+    if (firstError) {
+      AccessibilityInfo.announceForAccessibility(firstError.message);
+      setRefusals((count) => count + 1);
+    } else {
+      run(draft);
+    }
   }
 
   return {

@@ -56,6 +56,7 @@ export function useDeleteAttack(id: string, onDeleted: () => void): Write {
 /** Records a treatment as taken now, and offers Undo. */
 export function useTakeNow(attackId: string, onTaken: () => void): Write<Dose> {
   const undo = useWrite((store, added: AddedUse) => store.undoTreatmentUse(added), {
+    isUndo: true,
     onDone: () => showToast('Treatment removed'),
   });
 

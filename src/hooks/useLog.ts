@@ -56,6 +56,8 @@ export function useLog(): Log {
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,
+    // The key contains the search text, which must not stay in the cache once the view changes.
+    gcTime: 0,
     // It pairs rows by position, which a new attack shifts. The few mounted rows compare themselves.
     structuralSharing: false,
   });

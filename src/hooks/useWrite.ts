@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { SAVE_FAILED } from '../constants/labels';
 import { useParts } from '../contexts/PartsContext';
 import type { JournalWrites } from '../data/JournalStore';
-import { showToast } from '../state/toast';
+import { hideToastWithMessage, showToast } from '../state/toast';
 
 interface WriteOptions<Input, Result> {
   /** Runs once the change is stored and the screens have read it, even if the caller is gone. */
@@ -12,6 +12,8 @@ interface WriteOptions<Input, Result> {
   showsOwnFailure?: boolean;
   /** A one-tap choice: every tap counts, and its control has already given the haptic. */
   isChoice?: boolean;
+  /** The write is started by a toast's Undo button, so the failure toast keeps that button. */
+  isUndo?: boolean;
 }
 
 export interface Write<Input = void> {
@@ -22,7 +24,7 @@ export interface Write<Input = void> {
 /** A change to the journal. Running it again while it is under way does nothing. */
 export function useWrite<Input = void, Result = void>(
   write: (store: JournalWrites, input: Input) => Promise<Result>,
-  { onDone, showsOwnFailure, isChoice }: WriteOptions<Input, Result> = {},
+  { onDone, showsOwnFailure, isChoice, isUndo }: WriteOptions<Input, Result> = {},
 ): Write<Input> {
   const { journal, device } = useParts();
   // The mutation's own status arrives with the next render, which a second tap can beat.
@@ -34,8 +36,8 @@ export function useWrite<Input = void, Result = void>(
       if (!isChoice) device.haptic('save');
       onDone?.(result, input);
     },
-    onError: () => {
-      if (!showsOwnFailure) showToast(SAVE_FAILED);
+    onError: (_error, input) => {
+      if (!showsOwnFailure) showToast(SAVE_FAILED, isUndo ? () => run(input) : undefined);
     },
     onSettled: () => {
       isUnderWay.current = false;
@@ -45,6 +47,7 @@ export function useWrite<Input = void, Result = void>(
   function run(input: Input): void {
     if (isUnderWay.current && !isChoice) return;
     isUnderWay.current = true;
+    hideToastWithMessage(SAVE_FAILED);
     mutate(input);
   }
 

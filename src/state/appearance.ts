@@ -11,6 +11,18 @@ export interface AppearanceState {
   choose: (appearance: Appearance) => void;
 }
 
+const USUAL_APPEARANCES = ['dark', 'light', 'system'] as const;
+
+/** Ignores stored values that this version does not define, such as a later version's theme. */
+function mergeStoredState(storedState: unknown, defaultState: AppearanceState): AppearanceState {
+  const { isDim, usual } = (storedState ?? {}) as Record<string, unknown>;
+  return {
+    ...defaultState,
+    isDim: isDim === true,
+    usual: USUAL_APPEARANCES.find((appearance) => appearance === usual) ?? defaultState.usual,
+  };
+}
+
 export function createAppearanceStore(settings: SmallSettings): StoreApi<AppearanceState> {
   const store: StoreApi<AppearanceState> = createStore<AppearanceState>()(
     persist(
@@ -25,6 +37,7 @@ export function createAppearanceStore(settings: SmallSettings): StoreApi<Appeara
         name: 'appearance',
         storage: createJSONStorage(() => settings),
         partialize: ({ isDim, usual }) => ({ isDim, usual }),
+        merge: mergeStoredState,
         // Called after a failed read too, which leaves the default.
         onRehydrateStorage: () => () => store.setState({ isLoaded: true }),
       },

@@ -1,27 +1,30 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_MS = 350;
-const DOUBLE_TAP_REACH = 16;
+const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_RADIUS = 16;
 
-let last: { control: string; at: number; x: number; y: number } | undefined;
+let previousTap: { controlId: string; timeStamp: number; x: number; y: number } | undefined;
 
 /**
- * Notes a tap, and tells whether it is the unwanted half of a double tap. The app answers faster
- * than a finger bounces, so that half lands on whatever has just appeared: a tab after Save, a
- * medicine after "Add treatment". On the same control it is wanted, unless that acts only `once`.
+ * Records a tap and returns true if it is the unintended second half of a double tap. That half
+ * lands on whichever control the first half revealed, such as a tab after Save. A second tap on
+ * the same `controlId` is intended, unless `once` is true.
  */
-export function isStrayTap(event: GestureResponderEvent, control: string, once: boolean): boolean {
-  const { pageX: x, pageY: y } = event.nativeEvent;
-  // A press by keyboard or screen reader has no position.
-  if (!x && !y) return false;
+export function isStrayTap(
+  { nativeEvent, timeStamp = 0 }: Partial<GestureResponderEvent>,
+  controlId: string,
+  once: boolean,
+): boolean {
+  // A keyboard or screen reader press has no coordinates.
+  if (!nativeEvent?.pageX && !nativeEvent?.pageY) return false;
 
-  const at = event.timeStamp;
+  const { pageX: x, pageY: y } = nativeEvent;
   const isStray =
-    last !== undefined &&
-    (once || last.control !== control) &&
-    Math.abs(at - last.at) < DOUBLE_TAP_MS &&
-    Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP_REACH;
+    previousTap !== undefined &&
+    (once || previousTap.controlId !== controlId) &&
+    Math.abs(timeStamp - previousTap.timeStamp) < DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(x - previousTap.x, y - previousTap.y) < DOUBLE_TAP_RADIUS;
 
-  if (!isStray) last = { control, at, x, y };
+  if (!isStray) previousTap = { controlId, timeStamp, x, y };
   return isStray;
 }

@@ -15,3 +15,7 @@ export function showToast(message: string, onUndo?: () => void): void {
 export function hideToast(): void {
   useToast.setState(null, true);
 }
+
+export function hideToastWithMessage(message: string): void {
+  if (useToast.getState()?.message === message) hideToast();
+}

@@ -1,9 +1,10 @@
 import {
   createContext,
   useContext,
+  useEffect,
+  useRef,
   type ReactElement,
   type ReactNode,
-  type RefCallback,
 } from 'react';
 import type { View } from 'react-native';
 import { SAVE_FAILED } from '../../constants/labels';
@@ -17,14 +18,23 @@ interface MessageProps {
   message: string;
 }
 
-/** Lets a form know where its errors are, so that it can scroll to the first. */
-export const ErrorViewContext = createContext<RefCallback<View> | null>(null);
+/** The mounted error views of the enclosing form, which scrolls to the first of them. */
+export const ErrorViewsContext = createContext<Set<View> | null>(null);
 
 export function ErrorMessage({ message }: MessageProps): ReactElement {
-  const track = useContext(ErrorViewContext);
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef<View>(null);
   useAnnouncement(message);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!errorViews || !view) return undefined;
+    errorViews.add(view);
+    return () => void errorViews.delete(view);
+  }, [errorViews]);
+
   return (
-    <Row ref={track} role="alert">
+    <Row ref={viewRef} role="alert">
       <Icon name="alert-circle-outline" size="small" tone="danger" />
       <AppText size="small" tone="danger">
         {message}

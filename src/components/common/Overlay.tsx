@@ -1,5 +1,5 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
+import { Modal, ScrollView, View, type ModalProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LINE, RADIUS, SIZE, SPACE } from '../../constants/tokens';
@@ -7,9 +7,9 @@ import { useParts } from '../../contexts/PartsContext';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { markFormOpen } from '../../state/openForms';
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { layout, Row } from './Layout';
-import { Tappable } from './Tappable';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'portrait',
@@ -82,13 +82,7 @@ export function Overlay({
               {children}
             </ScrollView>
           </View>
-          <Tappable
-            aria-hidden
-            role="none"
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
+          <Backdrop onPress={onClose} />
         </View>
       </KeyboardAvoidingView>
     </Modal>

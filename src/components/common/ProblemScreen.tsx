@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useParts } from '../../contexts/PartsContext';
 import { JournalError, type JournalErrorCode } from '../../data/JournalError';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useDiscardJournal } from '../../hooks/useRecovery';
 import { Button } from './Button';
+import { DiscardJournalDialog } from './DiscardJournalDialog';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Screen } from './Screen';
-import { TypedDeleteDialog } from './TypedDeleteDialog';
 
 const UNEXPECTED: EmptyStateProps = {
   icon: 'alert-circle-outline',
@@ -51,7 +50,6 @@ interface ProblemScreenProps {
 export function ProblemScreen({ error, onRetry, onBack }: ProblemScreenProps): ReactElement {
   const { device } = useParts();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const discard = useDiscardJournal(onRetry);
   const code = error instanceof JournalError ? error.code : undefined;
   const problem = (code && PROBLEMS[code]) ?? UNEXPECTED;
   useAnnouncement(problem.title);
@@ -73,12 +71,7 @@ export function ProblemScreen({ error, onRetry, onBack }: ProblemScreenProps): R
         />
       )}
       {isDiscarding && (
-        <TypedDeleteDialog
-          title="Start a new journal?"
-          message="This deletes the damaged file and everything in it. It can't be undone."
-          write={discard}
-          onCancel={() => setIsDiscarding(false)}
-        />
+        <DiscardJournalDialog onDiscarded={onRetry} onCancel={() => setIsDiscarding(false)} />
       )}
     </Screen>
   );

@@ -1,11 +1,4 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactElement,
-  type RefCallback,
-} from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -17,7 +10,7 @@ import { LINE, SIZE, SPACE } from '../../constants/tokens';
 import { makeStyles } from '../../contexts/ThemeContext';
 import { useSize } from '../../hooks/useSize';
 import { layout, Stack } from '../common/Layout';
-import { ErrorViewContext } from '../common/Messages';
+import { ErrorViewsContext } from '../common/Messages';
 
 /** Room above an error for the field that it is about. */
 const ERROR_HEADROOM = 3 * SIZE.target;
@@ -41,12 +34,6 @@ export function FormScroll({ refusals, footer, children }: FormScrollProps): Rea
   const content = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
 
-  const trackError: RefCallback<View> = (view) => {
-    if (!view) return undefined;
-    errorViews.add(view);
-    return () => void errorViews.delete(view);
-  };
-
   useEffect(() => {
     const container = content.current;
     if (refusals === 0 || !container || errorViews.size === 0) return;
@@ -68,7 +55,7 @@ export function FormScroll({ refusals, footer, children }: FormScrollProps): Rea
         contentContainerStyle={layout.scrollingColumn}
       >
         <Stack ref={content} collapsable={false} gap="lg">
-          <ErrorViewContext value={trackError}>{children}</ErrorViewContext>
+          <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
         </Stack>
       </KeyboardAwareScrollView>
       <KeyboardStickyView

@@ -8,11 +8,12 @@ interface DeleteAllRowProps {
 }
 
 export function DeleteAllRow({ onDeleted }: DeleteAllRowProps): ReactElement {
-  const [isAsking, setIsAsking] = useState(false);
-  const deleteAll = useDeleteAll(() => {
-    setIsAsking(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function handleDeleted(): void {
+    setIsDialogOpen(false);
     onDeleted();
-  });
+  }
 
   return (
     <>
@@ -20,16 +21,28 @@ export function DeleteAllRow({ onDeleted }: DeleteAllRowProps): ReactElement {
         isDanger
         icon="trash-outline"
         label="Delete all data"
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isAsking && (
-        <TypedDeleteDialog
-          title="Delete all data?"
-          message="This deletes every attack, trigger, symptom and treatment. There is no backup, so it can't be undone."
-          write={deleteAll}
-          onCancel={() => setIsAsking(false)}
-        />
+      {isDialogOpen && (
+        <DeleteAllDialog onDeleted={handleDeleted} onCancel={() => setIsDialogOpen(false)} />
       )}
     </>
+  );
+}
+
+interface DeleteAllDialogProps extends DeleteAllRowProps {
+  onCancel: () => void;
+}
+
+/** Owns the mutation, so that its error status is reset when the dialog closes. */
+function DeleteAllDialog({ onDeleted, onCancel }: DeleteAllDialogProps): ReactElement {
+  const deleteAll = useDeleteAll(onDeleted);
+  return (
+    <TypedDeleteDialog
+      title="Delete all data?"
+      message="This deletes every attack, trigger, symptom and treatment. There is no backup, so it can't be undone."
+      write={deleteAll}
+      onCancel={onCancel}
+    />
   );
 }

@@ -1,0 +1,25 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { isStrayTap } from '../../state/taps';
+
+interface BackdropProps {
+  onPress: () => void;
+}
+
+/** Handles taps outside a dialog. It is not a Pressable, so it never receives keyboard focus. */
+export function Backdrop({ onPress }: BackdropProps): ReactElement {
+  const controlId = useId();
+
+  function handleRelease(event: GestureResponderEvent): void {
+    if (!isStrayTap(event, controlId, true)) onPress();
+  }
+
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={handleRelease}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
