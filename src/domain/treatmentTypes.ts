@@ -13,10 +13,18 @@ const MEDICINE_PRECEDENCE: readonly TreatmentType[] = [
 ];
 
 // Phrases that would cause a false match: "Panadol Extra" contains caffeine but "Panadol Extra
-// Strength" does not, and "Tylenol 3" contains codeine but "Tylenol 3 x 500" is a tablet count.
-const IGNORED_PHRASES = / (extra strength|caffeine free|\d+ x)(?= )/g;
+// Strength" does not, and the 3 in "Tylenol 3 x 500" is a tablet count, unlike "Tylenol No. 3 x 2".
+const IGNORED_PHRASES = /\b(extra strength|caffeine free|(?<!no )\d+ x)\b/g;
 
-const WORD_OR_NUMBER = /\p{L}+|\d+(\.\d+)?/gu;
+// A number includes an attached multiplier, so that "2xAdvil" splits into "2x" and "advil".
+const WORD_OR_NUMBER = /\p{L}+|\d+(\.\d+)?x?/gu;
+
+/** Converts `name` to the format of `KNOWN_TREATMENTS`: folded words separated by spaces. */
+function normalizeTreatmentName(name: string): string {
+  // searchKey would expand a symbol such as ™ into letters that join the preceding word.
+  const withoutSymbols = name.replace(/#/g, ' no ').replace(/\p{S}/gu, ' ');
+  return (searchKey(withoutSymbols).match(WORD_OR_NUMBER) ?? []).join(' ');
+}
 
 export function isMedicine(type: TreatmentType | null): boolean {
   return type !== null && type !== 'not_medicine';
@@ -24,7 +32,7 @@ export function isMedicine(type: TreatmentType | null): boolean {
 
 /** Returns the type of the known treatment in `name`, ignoring strength and form, or null. */
 export function guessTreatmentType(name: string): TreatmentType | null {
-  const normalizedName = (searchKey(name).match(WORD_OR_NUMBER) ?? []).join(' ');
+  const normalizedName = normalizeTreatmentName(name);
   // A not_medicine entry must match the whole name: "Sleep" is not a medicine, but "Sleep aid" is.
   if (KNOWN_TREATMENTS.not_medicine.includes(normalizedName)) return 'not_medicine';
 
