@@ -1,8 +1,17 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { Backdrop } from '../../src/components/common/Backdrop';
 import { deferCalls, runAndFlush } from '../support/asyncUpdates';
 import { buildDraft, buildTreatmentUse } from '../support/builders';
 import { buildOngoingDraft, launchApp } from '../support/launchApp';
-import { getChip, getControl, getField, LOG_ROW, type TestElement } from '../support/screenQueries';
+import {
+  getChip,
+  getControl,
+  getField,
+  LOG_ROW,
+  queryDialogs,
+  type TestElement,
+} from '../support/screenQueries';
 import { enterText, press, PRESS_EVENT } from '../support/userActions';
 
 describe('repeated presses during a pending write cause one write', () => {
@@ -48,11 +57,14 @@ describe('a second touch', () => {
   // Increases across tests, because the app keeps the previous touch in module-level state.
   let timeStamp = 0;
 
-  /** Sends a press with coordinates, time-stamped `delayMs` after the previous one. */
-  function touchElement(element: TestElement, { delayMs = 10_000, pageX = 100 } = {}) {
+  /** Creates an event with coordinates, time-stamped `delayMs` after the previous one. */
+  function createTouchEvent({ delayMs = 10_000, pageX = 100 } = {}) {
     timeStamp += delayMs;
-    const event = { timeStamp, nativeEvent: { pageX, pageY: 500 } };
-    return runAndFlush(() => fireEvent.press(element, event));
+    return { timeStamp, nativeEvent: { pageX, pageY: 500 } };
+  }
+
+  function touchElement(element: TestElement, options?: { delayMs?: number; pageX?: number }) {
+    return runAndFlush(() => fireEvent.press(element, createTouchEvent(options)));
   }
 
   async function doubleTapControl(name: string) {
@@ -75,6 +87,21 @@ describe('a second touch', () => {
         expect((await store.getOngoing())?.treatments).toHaveLength(expectedUseCount);
       },
     );
+  });
+
+  describe('on the backdrop of a sheet that the first touch opened', () => {
+    it.each([
+      { outcome: 'is ignored', delayMs: 150, expectedDialogCount: 1 },
+      { outcome: 'closes the sheet', delayMs: 400, expectedDialogCount: 0 },
+    ])('$outcome after $delayMs ms', async ({ delayMs, expectedDialogCount }) => {
+      await launchApp({ attacks: [buildOngoingDraft()] });
+      await touchElement(getControl('Add treatment'));
+      const backdrop = screen.UNSAFE_getByType(Backdrop).findByType(View);
+      await runAndFlush(() =>
+        fireEvent(backdrop, 'responderRelease', createTouchEvent({ delayMs })),
+      );
+      expect(queryDialogs().length).toBe(expectedDialogCount);
+    });
   });
 
   it('steps the severity again', async () => {

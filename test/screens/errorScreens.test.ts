@@ -1,0 +1,179 @@
+import { screen } from '@testing-library/react-native';
+import { JournalError, type JournalErrorCode } from '../../src/data/JournalError';
+import type { Attack } from '../../src/types/journal';
+import { buildDraft } from '../support/builders';
+import { FakeSlider } from '../support/fakeParts';
+import { launchApp, prepareApp } from '../support/launchApp';
+import { getButton, LOG_ROW, queryHeading } from '../support/screenQueries';
+import { enterText, press } from '../support/userActions';
+import { WRITE_ERROR_MESSAGE } from '../support/writeFailures';
+
+const RENDER_ERROR_TITLE = "This screen couldn't be shown";
+
+/** Launches on a journal of one attack whose `open` rejects with `code` until `clearFault`. */
+async function launchWithOpenError(code: JournalErrorCode) {
+  const app = await prepareApp({ attacks: [buildDraft()] });
+  app.journal.open.mockRejectedValue(new JournalError(code));
+  await app.launch();
+  return { ...app, clearFault: () => app.journal.open.mockResolvedValue(app.store) };
+}
+
+function expectErrorScreen(title: string) {
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.queryByText(/^No attacks/)).not.toBeOnTheScreen();
+}
+
+describe.each([
+  ['open_failed', "Couldn't open your journal"],
+  ['newer_version', 'Your journal is from a newer version'],
+  ['damaged', 'Your journal file is damaged'],
+] as const)('when opening the journal fails with %s', (code, title) => {
+  it('Log and Patterns show the error instead of the empty state', async () => {
+    await launchWithOpenError(code);
+    expectErrorScreen(title);
+    await press('Patterns');
+    expectErrorScreen(title);
+  });
+
+  it('a failed Retry does not discard the journal', async () => {
+    const { journal } = await launchWithOpenError(code);
+    await press('Retry');
+    expectErrorScreen(title);
+    expect(journal.discard).not.toHaveBeenCalled();
+  });
+
+  it('a successful Retry shows the journal', async () => {
+    const { clearFault } = await launchWithOpenError(code);
+    clearFault();
+    await press('Retry');
+    expect(getButton(LOG_ROW)).toBeOnTheScreen();
+  });
+});
+
+it('recovers the Log after a successful Retry in Patterns', async () => {
+  const { clearFault } = await launchWithOpenError('open_failed');
+  await press('Patterns');
+  clearFault();
+  await press('Retry', 'Log');
+  expect(getButton(LOG_ROW)).toBeOnTheScreen();
+});
+
+describe('Start a new journal', () => {
+  async function openDiscardDialog(confirmationText: string) {
+    const app = await launchWithOpenError('damaged');
+    await press('Start a new journal');
+    await enterText('Type DELETE to confirm', confirmationText);
+    return app;
+  }
+
+  async function failDiscard() {
+    const { journal } = await openDiscardDialog('DELETE');
+    journal.discard.mockRejectedValueOnce(new JournalError('write_failed'));
+    await press('Delete everything');
+  }
+
+  it.each(['open_failed', 'newer_version'] as const)('is not offered for %s', async (code) => {
+    await launchWithOpenError(code);
+    expect(screen.queryByText('Start a new journal')).not.toBeOnTheScreen();
+  });
+
+  it('requires DELETE to be typed', async () => {
+    const { journal } = await openDiscardDialog('DELET');
+    await press('Delete everything');
+    expect(journal.discard).not.toHaveBeenCalled();
+  });
+
+  it('replaces a damaged journal with an empty one', async () => {
+    const { journal, store, clearFault } = await openDiscardDialog('DELETE');
+    journal.discard.mockImplementation(async () => {
+      await store.deleteAll();
+      clearFault();
+    });
+    await press('Delete everything');
+    expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
+  });
+
+  it('shows an error if the file cannot be removed', async () => {
+    await failDiscard();
+    expect(screen.getByText(WRITE_ERROR_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('reopens without the previous error', async () => {
+    await failDiscard();
+    await press('Cancel', 'Start a new journal');
+    expect(screen.queryByText(WRITE_ERROR_MESSAGE)).not.toBeOnTheScreen();
+  });
+});
+
+describe('a failed read', () => {
+  async function launchWithFailingRead(methodName: 'listAttacksTouching' | 'getAttack') {
+    const { store } = await launchApp({ attacks: [buildDraft()] });
+    return jest.spyOn(store, methodName).mockRejectedValue(new JournalError('read_failed'));
+  }
+
+  it('in Patterns shows an error until Retry succeeds', async () => {
+    const read = await launchWithFailingRead('listAttacksTouching');
+    await press('Patterns');
+    expectErrorScreen("Couldn't read your journal");
+
+    read.mockRestore();
+    await press('Retry');
+    expect(screen.getByLabelText('Attacks: 1')).toBeOnTheScreen();
+  });
+
+  it('in the attack detail shows an error with a Back button', async () => {
+    await launchWithFailingRead('getAttack');
+    await press(LOG_ROW);
+    expectErrorScreen("Couldn't read your journal");
+
+    await press('Back');
+    expect(getButton(LOG_ROW)).toBeOnTheScreen();
+  });
+});
+
+describe('a render error in the Log', () => {
+  async function launchWithMalformedRow() {
+    const app = await prepareApp({ attacks: [buildDraft()] });
+    const read = jest.spyOn(app.store, 'pageAttacks');
+    read.mockResolvedValue([{ id: 'malformed' } as Attack]);
+    await app.launch();
+    expectErrorScreen(RENDER_ERROR_TITLE);
+  }
+
+  it('leaves Patterns working', async () => {
+    await launchWithMalformedRow();
+    await press('Patterns');
+    expect(screen.getByLabelText('Attacks: 1')).toBeOnTheScreen();
+  });
+
+  it('leaves Settings working', async () => {
+    await launchWithMalformedRow();
+    await press('Settings');
+    expect(queryHeading('Settings')).toBeOnTheScreen();
+  });
+});
+
+describe('a render error in Quick log', () => {
+  async function openQuickLogWithThrowingSlider() {
+    const Slider = jest.fn(FakeSlider).mockImplementation(() => {
+      throw new Error('Injected render error');
+    });
+    await launchApp({ attacks: [buildDraft()], Slider });
+    await press('Log attack');
+    expectErrorScreen(RENDER_ERROR_TITLE);
+    return Slider;
+  }
+
+  it('returns to the Log on Back', async () => {
+    await openQuickLogWithThrowingSlider();
+    await press('Back');
+    expect(getButton(LOG_ROW)).toBeOnTheScreen();
+  });
+
+  it('renders the form on a successful Retry', async () => {
+    const Slider = await openQuickLogWithThrowingSlider();
+    Slider.mockImplementation(FakeSlider);
+    await press('Retry');
+    expect(getButton('Save')).toBeOnTheScreen();
+  });
+});
