@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../src/components/common/Confirmation';
+import { ProblemBoundary } from '../../src/components/common/ProblemBoundary';
 import { ScreenFrame } from '../../src/components/common/Screen';
 import { AttackForm } from '../../src/components/logging/AttackForm';
 import type { AttackFormModel } from '../../src/hooks/useAttackForm';
@@ -27,9 +28,14 @@ export function FormScreen({ title, form, children }: FormScreenProps): ReactEle
   }
 
   return (
-    <ScreenFrame title={title} onCancel={() => navigation.goBack()}>
-      <AttackForm form={form} />
-      {children}
+    <>
+      {/* This boundary is below the draft store's owner, so Retry restores the entered values. */}
+      <ProblemBoundary onBack={() => navigation.goBack()}>
+        <ScreenFrame title={title} onCancel={() => navigation.goBack()}>
+          <AttackForm form={form} />
+          {children}
+        </ScreenFrame>
+      </ProblemBoundary>
       {leaving && (
         <ConfirmDialog
           title="Discard changes?"
@@ -41,6 +47,6 @@ export function FormScreen({ title, form, children }: FormScreenProps): ReactEle
           onCancel={() => setLeaving(null)}
         />
       )}
-    </ScreenFrame>
+    </>
   );
 }

@@ -51,9 +51,12 @@ export function useAttackForm(attack?: Attack): AttackFormModel {
   // Once it is sent, the attack is in the journal too, and must not clash with itself.
   const isSent = status === 'pending' || status === 'success';
   const isOther = ({ id }: Attack): boolean => !isSent && id !== initial.id;
-  const ongoing = useOngoing();
+  // Throwing here would unmount the draft. The store repeats the ongoing check on save.
+  const ongoing = useOngoing({ throwOnError: false });
   const isAnotherOngoing = !!ongoing && isOther(ongoing);
-  const near = useAttacksAround({ from: toSave.startAt, to: toSave.endAt ?? now }) ?? [];
+  const near =
+    useAttacksAround({ from: toSave.startAt, to: toSave.endAt ?? now }, { throwOnError: false }) ??
+    [];
 
   function save(): void {
     if (isSent) return;

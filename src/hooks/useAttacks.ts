@@ -3,14 +3,14 @@ import { countRecentUses } from '../domain/doses';
 import type { Attack, Period } from '../types/journal';
 import { DAY, dayOf } from '../utils/time';
 import { useNow } from './useNow';
-import { useRead } from './useRead';
+import { useRead, type ReadErrorOptions } from './useRead';
 
 export function useAttack(id: string): Attack | null | undefined {
   return useRead(['attack', id], (store) => store.getAttack(id));
 }
 
-export function useOngoing(): Attack | null | undefined {
-  return useRead(['ongoing'], (store) => store.getOngoing());
+export function useOngoing(options?: ReadErrorOptions): Attack | null | undefined {
+  return useRead(['ongoing'], (store) => store.getOngoing(), options);
 }
 
 export function useJustEnded(): Attack | null | undefined {
@@ -18,9 +18,13 @@ export function useJustEnded(): Attack | null | undefined {
 }
 
 /** The attacks of the whole days that a period touches, so that a moving minute reads nothing. */
-export function useAttacksAround({ from, to }: Period): Attack[] | undefined {
+export function useAttacksAround(
+  { from, to }: Period,
+  options?: ReadErrorOptions,
+): Attack[] | undefined {
   const days = { from: dayOf(from), to: dayOf(to, 1) };
   return useRead(['around', days], (store) => store.listAttacksTouching(days), {
+    ...options,
     placeholderData: keepPreviousData,
   });
 }

@@ -2,10 +2,16 @@ import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-q
 import { useParts } from '../contexts/PartsContext';
 import type { JournalReads } from '../data/JournalStore';
 
+export interface ReadErrorOptions {
+  /** When false, a failed read returns the previous result or undefined instead of throwing. */
+  throwOnError?: boolean;
+}
+
 type ReadOptions<Data, Result> = Pick<
   UseQueryOptions<Data, Error, Result>,
   'select' | 'placeholderData'
->;
+> &
+  ReadErrorOptions;
 
 /** Undefined until the read is done. A failure throws to the screen's boundary. */
 export function useRead<Data, Result = Data>(
