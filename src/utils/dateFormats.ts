@@ -22,6 +22,8 @@ export interface DateFormats {
   day: (at: Instant, today: Instant) => string;
   /** `Today · 14:05` */
   dayAndTime: (at: Instant, today: Instant) => string;
+  /** `dayAndTime` without the year, for a row whose month header shows it. */
+  formatRowTitle: (at: Instant, today: Instant) => string;
 }
 
 const MONTH_FIRST_REGIONS = new Set(['US', 'AS', 'CA', 'FM', 'GU', 'MH', 'MP', 'PH', 'PR', 'VI']);
@@ -38,10 +40,15 @@ export function createDateFormats({ uses24Hour, region }: DateStyle): DateFormat
   const weekdayDate = date('EEE d MMM', 'EEE, MMM d');
   const fullDate = date('EEE d MMM yyyy', 'EEE, MMM d, yyyy');
 
-  function day(at: Instant, today: Instant): string {
+  function getRelativeDayName(at: Instant, today: Instant): string | undefined {
     if (dayOf(at) === dayOf(today)) return 'Today';
     if (dayOf(at) === dayOf(today, -1)) return 'Yesterday';
-    return isSameYear(at, today) ? weekdayDate(at) : fullDate(at);
+    return undefined;
+  }
+
+  function formatDay(at: Instant, today: Instant): string {
+    const formatDate = isSameYear(at, today) ? weekdayDate : fullDate;
+    return getRelativeDayName(at, today) ?? formatDate(at);
   }
 
   return {
@@ -49,8 +56,10 @@ export function createDateFormats({ uses24Hour, region }: DateStyle): DateFormat
     dayMonth: date('d MMM', 'MMM d'),
     fullDate,
     longDate: date('d MMMM yyyy', 'MMMM d, yyyy'),
-    day,
-    dayAndTime: (at, today) => `${day(at, today)} · ${time(at)}`,
+    day: formatDay,
+    dayAndTime: (at, today) => `${formatDay(at, today)} · ${time(at)}`,
+    formatRowTitle: (at, today) =>
+      `${getRelativeDayName(at, today) ?? weekdayDate(at)} · ${time(at)}`,
   };
 }
 

@@ -78,7 +78,7 @@ export const AttackRow = memo(function AttackRow({
         <SeverityBadge severity={attack.severity} />
         <Stack fill gap="xs">
           <Row wrap spread gap="xs">
-            <AppText weight="semibold">{formats.dayAndTime(attack.startAt, today)}</AppText>
+            <AppText weight="semibold">{formats.formatRowTitle(attack.startAt, today)}</AppText>
             <AppText tone={attack.endAt === null ? 'goldText' : 'muted'}>
               {durationText(attack)}
             </AppText>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/tokens';
 import type { PeriodSummary } from '../../domain/summary';
 import { formatDecimal, formatPercent } from '../../utils/format';
 import { Card } from '../common/Card';
-import { layout, Row } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { Stat } from './Stat';
 
 interface HeadlineCardsProps {
@@ -17,12 +19,20 @@ export function HeadlineCards({ summary }: HeadlineCardsProps): ReactElement {
     'Treatments helped': formatPercent(summary.helpedShare),
   };
   return (
-    <Row wrap gap="md">
+    <Row wrap gap="none" style={styles.grid}>
       {Object.entries(figures).map(([label, value]) => (
-        <Card key={label} style={layout.half}>
-          <Stat label={label} value={value} />
-        </Card>
+        <View key={label} style={styles.cell}>
+          <Card>
+            <Stat label={label} value={value} />
+          </Card>
+        </View>
       ))}
     </Row>
   );
 }
+
+// Padding replaces gap so that both columns are equal. At 50%, rounding could wrap the second.
+const styles = StyleSheet.create({
+  grid: { margin: -SPACE.md / 2 },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '49.9%', padding: SPACE.md / 2 },
+});
