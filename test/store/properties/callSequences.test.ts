@@ -9,11 +9,14 @@ import { runStoreCall, storeCallArbitrary, type StoreCall } from '../support/sto
 
 const ID_FIELDS = new Set(['id', 'attackId', 'treatmentId', 'useId', 'newTreatmentId']);
 
-/** 20 batches of 1 to 4 calls. The calls of one batch are made concurrently. */
-const batchesArbitrary = fc.array(fc.array(storeCallArbitrary, { minLength: 1, maxLength: 4 }), {
-  minLength: 20,
-  maxLength: 20,
-});
+/** Up to 40 batches of 1 to 4 calls. The calls of one batch are made concurrently. */
+const batchesArbitrary = fc.noBias(
+  fc.array(fc.array(storeCallArbitrary, { minLength: 1, maxLength: 4 }), {
+    minLength: 1,
+    maxLength: 40,
+    size: 'max',
+  }),
+);
 
 /** Replaces each id in `value` with the index of its first occurrence. */
 function normalizeIds(value: unknown): unknown {

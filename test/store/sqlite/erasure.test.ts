@@ -163,6 +163,25 @@ describe('the journal file', () => {
     expect(leakedMarkers).toEqual([]);
   });
 
+  // A resized row would make SQLite rebalance the table's pages.
+  it.each([
+    ['notes', 'notes'],
+    ['notes', 'search_key'],
+    ['names', 'name'],
+    ['names', 'name_key'],
+    ['names', 'search_key'],
+    ['doses', 'dose'],
+  ])('keeps the byte length of an erased %s.%s', async (table, column) => {
+    const readByteLengths = () => file.query(`SELECT octet_length(${column}) FROM ${table}`);
+    const attack = await store.saveAttack(
+      buildDraft({ notes: '頭痛', treatments: [buildTreatmentUse('Чай', { dose: '5 µg' })] }),
+    );
+    const expectedLengths = readByteLengths();
+    await store.deleteAttack(attack.id);
+    await store.deleteItem('treatment', attack.treatments[0].treatmentId);
+    expect(readByteLengths()).toEqual(expectedLengths);
+  });
+
   it('contains no text after deleteAll', async () => {
     await store.deleteAll();
     expect(findMarkersInFile(file, attacks)).toEqual([]);
