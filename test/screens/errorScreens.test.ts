@@ -4,8 +4,8 @@ import type { Attack } from '../../src/types/journal';
 import { buildDraft } from '../support/builders';
 import { FakeSlider } from '../support/fakeParts';
 import { launchApp, prepareApp } from '../support/launchApp';
-import { getButton, LOG_ROW, queryHeading } from '../support/screenQueries';
-import { enterText, press } from '../support/userActions';
+import { getButton, getChip, LOG_ROW, queryHeading } from '../support/screenQueries';
+import { enterText, pickDateTime, press } from '../support/userActions';
 import { WRITE_ERROR_MESSAGE } from '../support/writeFailures';
 
 const RENDER_ERROR_TITLE = "This screen couldn't be shown";
@@ -119,6 +119,14 @@ describe('a failed read', () => {
     read.mockRestore();
     await press('Retry');
     expect(screen.getByLabelText('Attacks: 1')).toBeOnTheScreen();
+  });
+
+  it("of a form's overlap check does not discard the draft", async () => {
+    const { store } = await launchApp();
+    await press('Log attack', 'Neck');
+    jest.spyOn(store, 'listAttacksTouching').mockRejectedValue(new JournalError('read_failed'));
+    await pickDateTime('Start', '2026-03-14 08:00');
+    expect(getChip('Neck')).toBeChecked();
   });
 
   it('in the attack detail shows an error with a Back button', async () => {
