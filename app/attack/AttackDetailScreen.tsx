@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../src/components/common/Screen';
 import { AttackDetails } from '../../src/components/history/AttackDetails';
+import { MissingAttack } from '../../src/components/history/MissingAttack';
 import { useAttack } from '../../src/hooks/useAttacks';
 import type { StackProps } from '../routes';
 
@@ -15,6 +16,7 @@ export function AttackDetailScreen({
       onBack={() => navigation.goBack()}
       onEdit={attack ? () => navigation.navigate('EditAttack', route.params) : undefined}
     >
+      {attack === null && <MissingAttack />}
       {attack && <AttackDetails attack={attack} onDeleted={() => navigation.popToTop()} />}
     </Screen>
   );

@@ -25,6 +25,10 @@
       input[type='datetime-local'] {
         font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
       }
+      /* dir="auto" implies unicode-bidi: plaintext, which makes the layout of long text 10× slower. */
+      textarea {
+        unicode-bidi: normal;
+      }
       /* A phone's scroll bars float above the page and take none of its width. */
       * {
         scrollbar-width: none;

@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { isStrayTap } from '../../state/taps';
 
 interface BackdropProps {
@@ -11,7 +11,10 @@ export function Backdrop({ onPress }: BackdropProps): ReactElement {
   const controlId = useId();
 
   function handleRelease(event: GestureResponderEvent): void {
-    if (!isStrayTap(event, controlId, true)) onPress();
+    if (isStrayTap(event, controlId, true)) return;
+    // With the keyboard open, closing the dialog would discard the text being typed.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onPress();
   }
 
   return (

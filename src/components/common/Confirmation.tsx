@@ -37,7 +37,13 @@ export function Confirmation({
       <WriteFailure status={status} />
       <ButtonRow>
         <Button label={cancelLabel} onPress={onCancel} />
-        <Button label={confirmLabel} variant={variant} disabled={isDisabled} onPress={onConfirm} />
+        <Button
+          once
+          label={confirmLabel}
+          variant={variant}
+          disabled={isDisabled}
+          onPress={onConfirm}
+        />
       </ButtonRow>
     </Stack>
   );

@@ -41,12 +41,14 @@ export function Header({ title, onBack, onCancel, onEdit, actions }: HeaderProps
         )}
         {onCancel && <TextButton label="Cancel" onPress={onCancel} />}
       </View>
-      <AppText role="heading" size="heading" weight="semibold" align="center" style={layout.fill}>
+      <AppText role="heading" size="heading" weight="semibold" align="center" style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.end}>
-        {onEdit && <TextButton label="Edit" onPress={onEdit} style={styles.end} />}
-      </View>
+      {onEdit ? (
+        <TextButton label="Edit" onPress={onEdit} style={styles.end} />
+      ) : (
+        <View style={styles.spacer} />
+      )}
     </Row>
   );
 }
@@ -59,4 +61,7 @@ const styles = StyleSheet.create({
   },
   start: { minWidth: SIZE.button, alignItems: 'flex-start' },
   end: { minWidth: SIZE.button, alignItems: 'flex-end' },
+  title: { flexGrow: 1 },
+  // Centres the title. The high flexShrink collapses it before a large title has to wrap.
+  spacer: { width: SIZE.button, flexShrink: 1000 },
 });

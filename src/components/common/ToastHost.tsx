@@ -33,7 +33,7 @@ function ToastView({ message, onUndo }: Toast): ReactElement {
   }, [onUndo]);
 
   return (
-    <Row gap="lg" style={[styles.toast, !onUndo && styles.untouchable]}>
+    <Row wrap spread gap="none" style={[styles.toast, !onUndo && styles.untouchable]}>
       <AppText size="small" style={styles.message}>
         {message}
       </AppText>
@@ -55,6 +55,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   toast: {
     maxWidth: '100%',
+    columnGap: SPACE.lg,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.button,
     borderWidth: LINE.thin,

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SPACE } from '../../constants/tokens';
 import { useOngoing } from '../../hooks/useAttacks';
 import { useLog } from '../../hooks/useLog';
@@ -65,6 +66,12 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [chosenView, ongoingId]);
 
+  const swipedRow = useRef<SwipeableMethods | null>(null);
+  function setSwipedRow(row: SwipeableMethods | null): void {
+    if (swipedRow.current !== row) swipedRow.current?.close();
+    swipedRow.current = row;
+  }
+
   // The pinned attack is a row too only where rows are counted: under a filter or a search.
   const rows = view?.kind === 'all' ? attacks.filter(({ endAt }) => endAt !== null) : attacks;
   const handleCloseDialog = (): void => setToDelete(null);
@@ -81,7 +88,13 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
               <GroupHeading>{formatMonth(item)}</GroupHeading>
             </View>
           ) : (
-            <AttackRow attack={item} today={today} onOpen={onOpen} onDelete={setToDelete} />
+            <AttackRow
+              attack={item}
+              today={today}
+              onOpen={onOpen}
+              onDelete={setToDelete}
+              onSwipeStart={setSwipedRow}
+            />
           )
         }
         // With the keyboard up, the cards would leave no room for a search's results.
@@ -89,6 +102,7 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
         ListEmptyComponent={
           view && attacks.length === 0 ? <EmptyState {...EMPTY_STATES[view.kind]} /> : null
         }
+        onScrollBeginDrag={() => setSwipedRow(null)}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         maxToRenderPerBatch={6}

@@ -21,6 +21,7 @@ interface AttackRowProps {
   today: Instant;
   onOpen: (id: string) => void;
   onDelete: (attack: Attack) => void;
+  onSwipeStart: (row: SwipeableMethods | null) => void;
 }
 
 // Each write reads the attacks afresh, so they are compared by value.
@@ -29,6 +30,7 @@ export const AttackRow = memo(function AttackRow({
   today,
   onOpen,
   onDelete,
+  onSwipeStart,
 }: AttackRowProps): ReactElement {
   const styles = useStyles();
   const { formats } = useClock();
@@ -40,6 +42,11 @@ export const AttackRow = memo(function AttackRow({
     if (!isSwiped) onOpen(attack.id);
   }
 
+  function handleSwipeStart(): void {
+    setIsSwiped(true);
+    onSwipeStart(swipeable.current);
+  }
+
   function handleDelete(): void {
     swipeable.current?.close();
     onDelete(attack);
@@ -49,7 +56,7 @@ export const AttackRow = memo(function AttackRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setIsSwiped(false)}
       // Its room is measured as a swipe begins. The button is drawn only then, or a screen reader
       // would find a Delete behind every row.

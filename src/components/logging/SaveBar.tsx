@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { durationOf, suggestEnd } from '../../domain/attackTimes';
+import { messageFor } from '../../domain/validation';
 import type { AttackFormModel } from '../../hooks/useAttackForm';
 import { useNow } from '../../hooks/useNow';
 import { formatDuration } from '../../utils/format';
@@ -19,10 +20,11 @@ interface SaveBarProps {
 }
 
 export function SaveBar({ form, offersOngoing }: SaveBarProps): ReactElement {
-  const { draft, actions, status, save } = form;
+  const { draft, errors, actions, status, save } = form;
   const now = useNow();
   const [isAsking, setIsAsking] = useState(false);
   const duration = durationOf(draft, now);
+  const willSaveAsOngoing = draft.endAt === null && messageFor(errors, 'end') === undefined;
 
   function handleSaveAsOngoing(): void {
     setIsAsking(false);
@@ -32,7 +34,7 @@ export function SaveBar({ form, offersOngoing }: SaveBarProps): ReactElement {
 
   return (
     <>
-      {draft.endAt === null && duration > ASK_FOR_END_AFTER && (
+      {willSaveAsOngoing && duration > ASK_FOR_END_AFTER && (
         <Row wrap spread gap="none">
           <Notice message={`Will be saved as ongoing for ${formatDuration(duration)}.`} />
           <TextButton

@@ -29,14 +29,14 @@ export function Calendar({ days, onOpenDay }: CalendarProps): ReactElement {
 
   return (
     <Stack gap="sm">
-      <Row aria-hidden gap="none">
+      <Row aria-hidden gap="none" style={styles.grid}>
         {WEEKDAYS.map((_, column) => (
           <AppText key={column} size="caption" tone="muted" align="center" style={styles.slot}>
             {WEEKDAYS[(firstWeekday + column) % WEEK]}
           </AppText>
         ))}
       </Row>
-      <Row wrap gap="none">
+      <Row wrap gap="none" style={styles.grid}>
         {Array.from({ length: blanks }, (_, index) => (
           <View key={index} style={styles.slot} />
         ))}
@@ -87,7 +87,7 @@ function Day({
     <View style={[styles.face, band && bands[band]]}>
       <View style={styles.mark}>{band && <BandMark band={band} />}</View>
       <AppText
-        size="small"
+        size="caption"
         weight={band ? 'bold' : 'regular'}
         tone={band ?? 'muted'}
         align="center"
@@ -124,6 +124,8 @@ function BandMark({ band }: { band: SeverityBand }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Extends into the card's padding, so that a day is a 44 pt target on a 360 pt screen.
+  grid: { marginHorizontal: -SPACE.sm },
   // Just under a seventh, so that rounding never pushes a week's last day to the next line.
   slot: { width: '14.28%', minWidth: 0 },
   face: {
