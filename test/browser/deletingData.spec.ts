@@ -48,7 +48,9 @@ test.describe('the bytes of the database files contain no trace of', () => {
   });
 
   test("a deleted attack's notes and dose", async ({ app, page }) => {
-    await app.tapButtons(/Ongoing/, 'Delete', 'Delete');
+    await app.tapButtons(/Ongoing/, 'Delete');
+    await expectVisible(app.getDialog('Delete this attack?'));
+    await app.tapButtons('Delete');
     await app.expectRowNames(/3 Jun/);
     expect(await findMarkersInFiles(page)).toEqual(['zqtrigger', 'zqsymptom', 'zqtreatment']);
   });

@@ -24,13 +24,14 @@ test.describe('a second tap on Save', () => {
   });
 });
 
-test('a double tap on "+ Add" adds one trigger', async ({ app }) => {
-  await app.openJournal();
-  await app.tapButtons('Log attack');
-  await app.getTextbox('Add trigger').fill('Long drive');
-  await doubleTap(app.getButton('+ Add'));
+// Uses a treatment, because an attack may contain the same treatment twice but not the same trigger.
+test('a double tap on "+ Add" adds one item', async ({ app }) => {
+  await app.openJournal([buildAttackOnDay(3)]);
+  await app.openEditForm();
+  await app.getTextbox('Add treatment').fill('Ginger tea');
+  await pressTwiceSynchronously(app.getButton('+ Add'));
   await app.submitForm();
-  await app.expectRowNames('Severity 5, Today, 12:00, Ongoing, 0:00, Long drive');
+  await expect(app.getFigure(/^Ginger tea/)).toHaveCount(1);
 });
 
 test('a double tap on End now changes nothing on the Ended card', async ({ app }) => {
