@@ -1,6 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
 import { expectVisible } from './support/assertions';
-import { buildAttackOnDay } from './support/builders';
+import { buildAttackOnDay, buildOngoingAttack } from './support/builders';
 import { expect, test } from './support/fixtures';
 
 test.describe('with an invalid end and overlong notes, Save', () => {
@@ -35,6 +35,14 @@ test('clearing the end makes an attack ongoing again', async ({ app }) => {
   await app.getRadio('Not over yet').click();
   await app.submitForm();
   await app.expectFigures(/, Ongoing$/, 'Duration: 4:00');
+});
+
+test('clearing the end is rejected while another attack is ongoing', async ({ app }) => {
+  await app.openJournal([buildAttackOnDay(10), buildOngoingAttack(1)]);
+  await app.tapButtons(/10 Jun/, 'Edit');
+  await app.getRadio('Not over yet').click();
+  await expect(app.getByRole('alert')).toContainText('Another attack is already ongoing.');
+  await expect(app.getText(/^Will be saved as ongoing/)).toBeHidden();
 });
 
 test('a discarded form creates no trigger', async ({ app }) => {

@@ -52,6 +52,20 @@ test('Delete on the attack detail returns to the Log without the attack', async 
   await app.expectTexts('No attacks logged yet');
 });
 
+test('swiping a row closes the previously swiped row', async ({ app }) => {
+  await app.openJournal([buildAttackOnDay(10), buildAttackOnDay(2)]);
+  await swipeLeft(app.getRows().first());
+  await expectVisible(app.getButton('Delete'));
+  await swipeLeft(app.getRows().last());
+
+  // A row's Delete button precedes the row in document order.
+  await expectAccessibleNames(app.getRows().or(app.getButton('Delete')), [
+    /10 Jun/,
+    'Delete',
+    /2 Jun/,
+  ]);
+});
+
 test.describe('Delete, revealed by a left swipe,', () => {
   test.beforeEach(async ({ app }) => {
     await app.openJournal([buildAttackOnDay(10, { severity: 8 }), buildAttackOnDay(2)]);
