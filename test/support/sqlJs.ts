@@ -11,13 +11,21 @@ const RESET_CONNECTION = `
 
 let engine: ReturnType<typeof initSqlJs> | undefined;
 
+const pendingDisposals: (() => void)[] = [];
+
+/** Frees every file created so far. sql.js runs out of memory after a few thousand files. */
+export function disposeSqlJsFiles(): void {
+  for (const disposeFile of pendingDisposals.splice(0)) disposeFile();
+}
+
 /**
- * A journal file on real SQLite, in memory. Like a phone's, a new connection has foreign keys and
- * secure_delete off.
+ * Creates an in-memory `JournalFile` on sql.js, from a copy of `contents` if given. As on a phone,
+ * a new connection has foreign_keys and secure_delete off.
  */
 export async function createSqlJsFile(contents?: Uint8Array) {
   const { Database: Sqlite } = await (engine ??= initSqlJs());
   let sqlite = new Sqlite(contents && Uint8Array.from(contents));
+  pendingDisposals.push(() => sqlite.close());
   let openConnections = 0;
   let shouldFail = (_sql: string): boolean => false;
   const statements: string[] = [];

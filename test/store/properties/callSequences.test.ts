@@ -3,15 +3,19 @@ import type { JournalError } from '../../../src/data/JournalError';
 import type { JournalStore } from '../../../src/data/JournalStore';
 import { MINUTE } from '../../../src/utils/time';
 import { getRunParameters } from '../../support/properties';
+import { disposeSqlJsFiles } from '../../support/sqlJs';
 import { readSnapshot, setUpMemoryStore, setUpSqliteStore, type Clock } from '../../support/stores';
 import { findViolatedInvariants } from '../support/invariants';
 import { runStoreCall, storeCallArbitrary, type StoreCall } from '../support/storeCalls';
 
 const ID_FIELDS = new Set(['id', 'attackId', 'treatmentId', 'useId', 'newTreatmentId']);
 
-/** Up to 40 batches of 1 to 4 calls. The calls of one batch are made concurrently. */
+/**
+ * Up to 40 batches of 1 to 4 concurrent calls. A failure shrinks only by removing calls, because
+ * shrinking their arguments exceeds the test timeout.
+ */
 const batchesArbitrary = fc.noBias(
-  fc.array(fc.array(storeCallArbitrary, { minLength: 1, maxLength: 4 }), {
+  fc.array(fc.array(fc.noShrink(storeCallArbitrary), { minLength: 1, maxLength: 4 }), {
     minLength: 1,
     maxLength: 40,
     size: 'max',
@@ -61,7 +65,7 @@ describe('a random sequence of concurrent calls', () => {
       const memoryHistory = await recordHistory(await setUpMemoryStore(), batches);
       expect(sqliteHistory).toEqual(memoryHistory);
     });
-    await fc.assert(property, getRunParameters(20));
+    await fc.assert(property.afterEach(disposeSqlJsFiles), getRunParameters(20));
   });
 
   it('preserves every row invariant', async () => {
@@ -72,6 +76,6 @@ describe('a random sequence of concurrent calls', () => {
         expect(findViolatedInvariants(context.file)).toEqual([]);
       }
     });
-    await fc.assert(property, getRunParameters(10));
+    await fc.assert(property.afterEach(disposeSqlJsFiles), getRunParameters(10));
   });
 });

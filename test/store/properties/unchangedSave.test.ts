@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { draftOf } from '../../../src/domain/drafts';
 import { HOUR } from '../../../src/utils/time';
 import { getRunParameters } from '../../support/properties';
+import { disposeSqlJsFiles } from '../../support/sqlJs';
 import { setUpSqliteStore, STORES } from '../../support/stores';
 import { validDraftArbitrary } from '../support/arbitraries';
 
@@ -16,7 +17,7 @@ describe('saving an attack unchanged', () => {
         updatedAt: clock.now(),
       });
     });
-    await fc.assert(property, getRunParameters(30));
+    await fc.assert(property.afterEach(disposeSqlJsFiles), getRunParameters(30));
   });
 
   it('changes no column other than attacks.updated_at', async () => {
@@ -31,6 +32,6 @@ describe('saving an attack unchanged', () => {
         attacks: [{ ...rowsBefore.attacks[0], updated_at: clock.now() }],
       });
     });
-    await fc.assert(property, getRunParameters(30));
+    await fc.assert(property.afterEach(disposeSqlJsFiles), getRunParameters(30));
   });
 });
