@@ -34,9 +34,15 @@ function unusedSuggestions(kind: ItemKind, items: readonly Item[]): string[] {
   return SUGGESTIONS[kind].filter((name) => !taken.has(nameKey(name)));
 }
 
-export function narrowChoices({ own, suggested }: Choices, query: string): Choices {
-  const matches = matchesQuery(query);
-  return { own: own.filter(matches), suggested: suggested.filter(matches) };
+/** Keeps the choices that match `query` or are in `selectedNames`. */
+export function narrowChoices(
+  { own, suggested }: Choices,
+  query: string,
+  selectedNames: readonly string[] = [],
+): Choices {
+  const isMatch = matchesQuery(query);
+  const isVisible = (name: string): boolean => isMatch(name) || selectedNames.includes(name);
+  return { own: own.filter(isVisible), suggested: suggested.filter(isVisible) };
 }
 
 /** Typed text in the spelling that is already known for it, if there is one. */

@@ -19,13 +19,26 @@ export interface ReachedThreshold {
   days: number;
 }
 
-export function reachedThresholds(month: readonly CalendarDay[]): ReachedThreshold[] {
-  const daysWith = (types: readonly TreatmentType[]): number =>
-    month.filter(({ medicines }) => medicines.some((type) => types.includes(type))).length;
+function countDaysWithTypes(
+  month: readonly CalendarDay[],
+  types: readonly TreatmentType[],
+): number {
+  return month.filter(({ medicines }) => medicines.some((type) => types.includes(type))).length;
+}
 
-  const used = THRESHOLDS.filter(({ type }) => daysWith([type]) > 0);
-  const counts = used.map(({ type, ...limit }) => ({ ...limit, days: daysWith([type]) }));
-  if (used.length > 1) counts.push({ ...MIXED, days: daysWith(used.map(({ type }) => type)) });
+export function findReachedThresholds(month: readonly CalendarDay[]): ReachedThreshold[] {
+  const reached: ReachedThreshold[] = [];
+  const usedTypes: TreatmentType[] = [];
+  for (const { type, medicines, threshold } of THRESHOLDS) {
+    const days = countDaysWithTypes(month, [type]);
+    if (days > 0) usedTypes.push(type);
+    if (days >= threshold) reached.push({ medicines, threshold, days });
+  }
 
-  return counts.filter(({ days, threshold }) => days >= threshold);
+  const mixedDayCount = countDaysWithTypes(month, usedTypes);
+  const isAlreadyReported = reached.some(({ days }) => days === mixedDayCount);
+  if (usedTypes.length > 1 && mixedDayCount >= MIXED.threshold && !isAlreadyReported) {
+    reached.push({ ...MIXED, days: mixedDayCount });
+  }
+  return reached;
 }

@@ -2,7 +2,7 @@ import type { Attack, Instant, Month } from '../types/journal';
 import { monthPeriod } from '../utils/time';
 import { touches } from './attackTimes';
 import { countDays, type DayCounts } from './dayCounts';
-import { reachedThresholds, type ReachedThreshold } from './medicineThresholds';
+import { findReachedThresholds, type ReachedThreshold } from './medicineThresholds';
 import { rank, type Rankings } from './rankings';
 import { summarizeMonth, type MonthSummary } from './summary';
 
@@ -24,7 +24,7 @@ export function figureMonth(attacks: readonly Attack[], month: Month, now: Insta
   return {
     summary: summarizeMonth(attacks, month, now),
     dayCounts,
-    thresholds: reachedThresholds(dayCounts.days),
+    thresholds: findReachedThresholds(dayCounts.days),
   };
 }
 

@@ -3,6 +3,7 @@ import { formatWhole } from '../utils/format';
 
 // Half an emoji goes too: SQLite's UTF-8 can't hold it.
 const CONTROL_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+const VISIBLE_CHARACTER = /[^ \p{Cf}]/u;
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Notes as they are stored: as typed, less the control characters. */
@@ -10,9 +11,10 @@ export function cleanNotes(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '');
 }
 
-/** A name or a dose as it is stored. */
+/** Returns `text` as a name or dose is stored, or '' if it has no visible character. */
 export function cleanLine(text: string): string {
-  return cleanNotes(text).replace(/\s+/g, ' ').trim().normalize('NFC');
+  const line = cleanNotes(text).replace(/\s+/g, ' ').trim().normalize('NFC');
+  return VISIBLE_CHARACTER.test(line) ? line : '';
 }
 
 /** Removes the differences of letter case, in any script, and of curly quotes. */

@@ -50,6 +50,14 @@ describe('listChoices', () => {
 });
 
 describe('narrowChoices', () => {
+  it('keeps selected names that do not match the query', () => {
+    const choices = { own: ['Wine', 'Travel'], suggested: ['Stress'] };
+    expect(narrowChoices(choices, 'light', ['Wine', 'Stress'])).toEqual({
+      own: ['Wine'],
+      suggested: ['Stress'],
+    });
+  });
+
   it('filters both groups by the query', () => {
     const choices = { own: ['Wine', 'Lighting'], suggested: ['Stress', 'Bright light'] };
     expect(narrowChoices(choices, 'light')).toEqual({

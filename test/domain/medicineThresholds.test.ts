@@ -68,6 +68,12 @@ describe('several medicines', () => {
     },
   );
 
+  it('omit the mixed threshold when one type already accounts for the same days', () => {
+    expect(
+      getThresholds(buildDailyUses('Sumatriptan', 10), buildDailyUses('Ibuprofen', 2)),
+    ).toEqual([{ medicines: 'Triptans', threshold: 10, days: 10 }]);
+  });
+
   it('report every threshold that is reached', () => {
     expect(
       getThresholds(buildDailyUses('Sumatriptan', 10), buildDailyUses('Ibuprofen', 2, 11)),

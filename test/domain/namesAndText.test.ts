@@ -79,6 +79,7 @@ describe('toItemName', () => {
 describe('nameError', () => {
   it.each([
     ['a blank name', ' \0 ', 'Enter a name.'],
+    ['only zero-width characters', '\u200B \u200E', 'Enter a name.'],
     ['41 emoji', '🤕'.repeat(41), 'Too long: 41 characters. The limit is 40.'],
   ])('rejects %s', (_description, input, expected) => {
     expect(nameError(input)).toBe(expected);

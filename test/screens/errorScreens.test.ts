@@ -129,6 +129,15 @@ describe('a failed read', () => {
     expect(getChip('Neck')).toBeChecked();
   });
 
+  it("of a form's symptom list keeps the draft for Retry", async () => {
+    const { store } = await launchApp();
+    await press('Log attack', 'Neck');
+    jest.spyOn(store, 'listSymptoms').mockRejectedValueOnce(new JournalError('read_failed'));
+    await press('More details');
+    await press('Retry');
+    expect(getChip('Neck')).toBeChecked();
+  });
+
   it('in the attack detail shows an error with a Back button', async () => {
     await launchWithFailingRead('getAttack');
     await press(LOG_ROW);

@@ -44,7 +44,7 @@ function ItemChips({
   // Saving changes the use counts, and the chips must not reorder while the form is still up.
   const [items] = useState(initialItems);
   const choices = listChoices(kind, items, touched);
-  const { own, suggested } = narrowChoices(choices, error === undefined ? typed : '');
+  const { own, suggested } = narrowChoices(choices, error === undefined ? typed : '', selected);
 
   const handleChoose = (name: string, isWanted: boolean): void => {
     const lastDose = items.find((item) => item.name === name)?.lastDose ?? null;
