@@ -60,7 +60,8 @@ export function BarChart({ summary, groups, thinsLabels, ...plot }: BarChartProp
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: SPACE.sm },
+  // paddingRight contains the last label, which is wider than its slot at large text sizes.
+  chart: { flexDirection: 'row', gap: SPACE.sm, paddingRight: SPACE.md },
   ticks: {
     height: CHART.plot,
     marginTop: CHART.headroom,
