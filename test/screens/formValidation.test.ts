@@ -133,3 +133,9 @@ it('counts text left in "+ Add" as an unsaved change', async () => {
   await press('Cancel');
   expect(queryHeading('Discard changes?')).toBeOnTheScreen();
 });
+
+it('omits the saved-as-ongoing notice while another attack is ongoing', async () => {
+  await openEditForm(buildOngoingDraft());
+  await press('Not over yet');
+  expect(screen.queryByText(/^Will be saved as ongoing/)).not.toBeOnTheScreen();
+});

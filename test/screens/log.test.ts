@@ -22,6 +22,11 @@ it('lists attacks with the same start newest entry first', async () => {
   expect(getRowSeverities()).toEqual([4, 9, 2]);
 });
 
+it('omits the year from a row, because its month header shows it', async () => {
+  await launchApp({ attacks: [buildDraft({ startAt: parseInstant('2025-12-28 15:00') })] });
+  expect(screen.getByText('Sun 28 Dec · 15:00')).toBeOnTheScreen();
+});
+
 it("dates only those times in the detail that are not on the start's day", async () => {
   await launchApp({ attacks: [buildDraft({ startAt: parseInstant('2026-03-10 23:00') })] });
   await press(LOG_ROW);
