@@ -4,23 +4,6 @@ import { CHROMIUM_ARGS, chromiumPath } from './scripts/chromium';
 const port = process.env.TEST_PORT ?? '4173';
 const baseURL = `http://127.0.0.1:${port}`;
 
-const DISABLED_CHROMIUM_FEATURES = [
-  // Chromium renders its address bar popups for each new context, at over 1 s of CPU time per test.
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxPopup',
-  // A second --disable-features switch replaces Playwright's, so the relevant entries follow.
-  'AimEnabled',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'HttpsUpgrades',
-  'LensOverlay',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-];
-
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -38,7 +21,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath(),
-      args: [...CHROMIUM_ARGS, `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+      args: CHROMIUM_ARGS,
     },
   },
   projects: [
