@@ -6,6 +6,7 @@ import { cleanLine, lengthError } from '../domain/text';
 import { useBrowsing, WHOLE_LOG, type LogView } from '../state/browsing';
 import type { Attack } from '../types/journal';
 import { dayPeriod } from '../utils/time';
+import { readJournal } from './readJournal';
 
 // A short first page keeps launch quick. Long later ones keep a refresh deep in the list quick,
 // because it reads the loaded pages one after another.
@@ -50,12 +51,14 @@ function viewToRead(view: LogView): LogView {
 export function useLog(): Log {
   const { journal } = useParts();
   const view = viewToRead(useBrowsing((state) => state.logView));
+  const isFiltered = view.kind === 'trigger' || view.kind === 'day';
   const { data, fetchNextPage } = useInfiniteQuery({
     queryKey: ['log', view],
-    queryFn: async ({ pageParam }) => readPage(await journal.open(), view, pageParam),
+    queryFn: ({ pageParam }) => readJournal(journal, (store) => readPage(store, view, pageParam)),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
-    placeholderData: keepPreviousData,
+    // Previous rows stay while a search is typed, but must not appear under a new filter.
+    placeholderData: isFiltered ? undefined : keepPreviousData,
     // The key contains the search text, which must not stay in the cache once the view changes.
     gcTime: 0,
     // It pairs rows by position, which a new attack shifts. The few mounted rows compare themselves.

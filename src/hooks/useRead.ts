@@ -1,6 +1,7 @@
 import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 import { useParts } from '../contexts/PartsContext';
 import type { JournalReads } from '../data/JournalStore';
+import { readJournal } from './readJournal';
 
 export interface ReadErrorOptions {
   /** When false, a failed read returns the previous result or undefined instead of throwing. */
@@ -9,7 +10,7 @@ export interface ReadErrorOptions {
 
 type ReadOptions<Data, Result> = Pick<
   UseQueryOptions<Data, Error, Result>,
-  'select' | 'placeholderData'
+  'enabled' | 'select' | 'placeholderData'
 > &
   ReadErrorOptions;
 
@@ -20,5 +21,5 @@ export function useRead<Data, Result = Data>(
   options?: ReadOptions<Data, Result>,
 ): Result | undefined {
   const { journal } = useParts();
-  return useQuery({ queryKey, queryFn: async () => read(await journal.open()), ...options }).data;
+  return useQuery({ queryKey, queryFn: () => readJournal(journal, read), ...options }).data;
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { AttackDraft } from '../../src/types/journal';
 import { deferCalls } from '../support/asyncUpdates';
-import { buildOngoingDraft, NOW, prepareApp } from '../support/launchApp';
+import { buildOngoingDraft, launchApp, NOW, prepareApp } from '../support/launchApp';
 import { getButton, getChip, queryDialogs, queryHeading } from '../support/screenQueries';
 import { press } from '../support/userActions';
 
@@ -67,4 +67,16 @@ describe('when an ongoing attack is loaded after Quick log has opened', () => {
     expect(screen.getByText(/Another attack is already ongoing/)).toBeOnTheScreen();
     expect(await readAttacks()).toHaveLength(1);
   });
+});
+
+it('keeps the ongoing card until the Ended card can replace it', async () => {
+  const { store } = await launchApp({ attacks: [buildOngoingDraft()] });
+  const endedRead = deferCalls(store, 'getJustEnded');
+  const pageRead = deferCalls(store, 'pageAttacks');
+  await press('End now');
+  expect(screen.getByText('Ongoing')).toBeOnTheScreen();
+
+  await endedRead.resume();
+  await pageRead.resume();
+  expect(queryHeading('Ended')).toBeOnTheScreen();
 });
