@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -18,6 +18,12 @@ interface AppProps {
 
 export function App({ parts }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
+
+  // Opens the database while the theme loads. On failure, the first read retries and reports it.
+  useEffect(() => {
+    parts.journal.open().catch(() => undefined);
+  }, [parts.journal]);
+
   return (
     <PartsContext value={parts}>
       <QueryClientProvider client={queryClient}>

@@ -35,10 +35,13 @@ async function fillIfNew(destDatabase: SQLiteDatabase, name: string): Promise<vo
 export function createPreviewJournal(name: string | null): Journal {
   const file = journalFile(name ? `preview-${encodeURIComponent(name)}` : undefined);
 
+  // Only the first failed connect of a page load reports that another tab holds the file lock.
+  let isLockedByAnotherTab = false;
+
   async function connect(): Promise<Database> {
     const db = await file.connect().catch((error: unknown) => {
-      // The browser gives its files to one tab at a time.
-      throw /NoModificationAllowedError/.test(String(error)) ? new JournalError('in_use') : error;
+      isLockedByAnotherTab ||= String(error).includes('NoModificationAllowedError');
+      throw isLockedByAnotherTab ? new JournalError('in_use') : error;
     });
     if (name) await fillIfNew(db, name);
     return db;

@@ -2,7 +2,7 @@ import type { Attack, Instant, ItemRef, Period, TreatmentType } from '../types/j
 import { groupBy, tally, uniqueBy } from '../utils/collections';
 import { dayOf, daysOf, isWithin } from '../utils/time';
 import { spanOf } from './attackTimes';
-import { datedUses } from './doses';
+import { listUsesInPeriod } from './doses';
 import { compareNames } from './names';
 import { isMedicine } from './treatmentTypes';
 
@@ -48,7 +48,7 @@ export function countDays(attacks: readonly Attack[], period: Period, now: Insta
   const worst = worstSeverityByDay(attacks, untilToday, now);
   const started = attacks.filter(({ startAt }) => isWithin(startAt, period));
   const starts = tally(started.map(({ startAt }) => dayOf(startAt)));
-  const uses = datedUses(attacks).filter(({ datedAt }) => isWithin(datedAt, untilToday));
+  const uses = listUsesInPeriod(attacks, untilToday);
   const medicineUses = groupBy(
     uses.filter(({ type }) => isMedicine(type)),
     ({ datedAt }) => dayOf(datedAt),

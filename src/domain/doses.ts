@@ -3,10 +3,11 @@ import type {
   AttackTimes,
   AttackTreatment,
   Instant,
+  Period,
   TreatmentDraft,
 } from '../types/journal';
 import { groupBy, tally } from '../utils/collections';
-import { DAY } from '../utils/time';
+import { DAY, isWithin } from '../utils/time';
 
 export interface DatedUse extends AttackTreatment {
   datedAt: Instant;
@@ -28,15 +29,27 @@ export function getUseInstant(use: Pick<TreatmentDraft, 'takenAt'>, attack: Atta
   return use.takenAt ?? attack.startAt;
 }
 
-export function datedUses(attacks: readonly Attack[]): DatedUse[] {
-  return attacks.flatMap((attack) =>
-    attack.treatments.map((use) => ({ ...use, datedAt: getUseInstant(use, attack) })),
-  );
+export function listDatedUses(attacks: readonly Attack[]): DatedUse[] {
+  return listUsesInPeriod(attacks, { from: -Infinity, to: Infinity });
+}
+
+/** Returns the treatment uses of `attacks` that are dated within `period`. */
+export function listUsesInPeriod(attacks: readonly Attack[], period: Period): DatedUse[] {
+  const uses: DatedUse[] = [];
+  for (const attack of attacks) {
+    for (const use of attack.treatments) {
+      const datedAt = getUseInstant(use, attack);
+      if (isWithin(datedAt, period)) uses.push({ ...use, datedAt });
+    }
+  }
+  return uses;
 }
 
 /** Uses in the 24 hours up to `now`, by treatment id. */
 export function countRecentUses(attacks: readonly Attack[], now: Instant): Map<string, number> {
-  const recent = datedUses(attacks).filter(({ datedAt }) => datedAt > now - DAY && datedAt <= now);
+  const recent = listDatedUses(attacks).filter(
+    ({ datedAt }) => datedAt > now - DAY && datedAt <= now,
+  );
   return tally(recent.map((use) => use.treatmentId));
 }
 

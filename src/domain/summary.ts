@@ -3,7 +3,7 @@ import { groupBy, tally } from '../utils/collections';
 import { mean, median, percent, sum, tenths } from '../utils/numbers';
 import { dayOf, HOUR, isWithin, MINUTE, monthPeriod } from '../utils/time';
 import { durationOf } from './attackTimes';
-import { datedUses, type DatedUse } from './doses';
+import { listDatedUses, type DatedUse } from './doses';
 
 export interface TreatmentStats {
   uses: number;
@@ -74,7 +74,7 @@ export function summarizePeriod(
   const attacks = given.filter((attack) => isWithin(attack.startAt, period));
   const triggers = attacks.flatMap((attack) => attack.triggers);
   const symptoms = attacks.flatMap((attack) => attack.symptoms);
-  const uses = datedUses(attacks);
+  const uses = listDatedUses(attacks);
   const usesByTreatment = [...groupBy(uses, (use) => use.treatmentId)];
   const treatments = usesByTreatment.map(([id, [{ name }]]) => ({ id, name }));
   const ended = attacks.filter((attack) => attack.endAt !== null);

@@ -1,8 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import type { JournalReads } from '../data/JournalStore';
 import { reportMonth, type MonthReport } from '../domain/monthReport';
-import { reportVisit, visitPeriod, type VisitRange, type VisitReport } from '../domain/visitReport';
+import {
+  reportVisit,
+  visitPeriod,
+  type VisitRange,
+  type VisitRecords,
+  type VisitReport,
+} from '../domain/visitReport';
 import { useBrowsing } from '../state/browsing';
-import type { Month } from '../types/journal';
+import type { Instant, Month } from '../types/journal';
 import { monthOf, monthPeriod } from '../utils/time';
 import { useNow, useToday } from './useNow';
 import { useRead } from './useRead';
@@ -30,17 +37,31 @@ export function useMonthReport(): MonthReport | undefined {
   );
 }
 
+async function readVisitRecords(
+  store: JournalReads,
+  range: VisitRange,
+  now: Instant,
+): Promise<VisitRecords> {
+  const [attacks, firstStartAt] = await Promise.all([
+    store.listAttacksTouching(visitPeriod(range, now)),
+    store.getFirstStart(),
+  ]);
+  return { range, attacks, firstStartAt };
+}
+
 export function useVisitReport(range: VisitRange): VisitReport | undefined {
   const now = useNow();
-  const period = visitPeriod(range, now);
-
-  return useRead(
-    ['visit', period],
-    async (store) => ({
-      range,
-      attacks: await store.listAttacksTouching(period),
-      firstStartAt: await store.getFirstStart(),
-    }),
-    { select: (records) => reportVisit(records, now), placeholderData: keepPreviousData },
+  const report = useRead(
+    ['visit', range, monthOf(now)],
+    (store) => readVisitRecords(store, range, now),
+    {
+      select: (records) => reportVisit(records, now),
+      placeholderData: keepPreviousData,
+    },
   );
+  // Prefetches the slowest range once the first report has loaded.
+  useRead(['visit', 12, monthOf(now)], (store) => readVisitRecords(store, 12, now), {
+    enabled: report !== undefined,
+  });
+  return report;
 }

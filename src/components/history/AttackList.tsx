@@ -12,9 +12,9 @@ import { monthOf, monthStart } from '../../utils/time';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { GroupHeading } from '../common/Heading';
 import { layout } from '../common/Layout';
-import { AttackRow } from './AttackRow';
 import { DeleteAttackDialog } from './DeleteAttackDialog';
 import { PinnedCards } from './PinnedCards';
+import { SwipeableAttackRow } from './SwipeableAttackRow';
 
 const NONE_IN_FILTER: EmptyStateProps = {
   icon: 'funnel-outline',
@@ -88,7 +88,7 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
               <GroupHeading>{formatMonth(item)}</GroupHeading>
             </View>
           ) : (
-            <AttackRow
+            <SwipeableAttackRow
               attack={item}
               today={today}
               onOpen={onOpen}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { messageFor, type Field } from '../../domain/validation';
 import type { AttackFormModel } from '../../hooks/useAttackForm';
 import { AppText } from '../common/AppText';
@@ -25,6 +25,8 @@ export function AttackForm({ form }: AttackFormProps): ReactElement {
   const { draft, initial, typed, touched, errors, timeNotices, actions } = form;
   const isQuick = initial.id === undefined;
   const [showsDetails, setShowsDetails] = useState(!isQuick);
+  // The edit form's detail fields start off screen, so they mount in a second render.
+  const isFirstRenderDone = useDeferredValue(true, false);
   // An error must never be folded out of sight.
   const hasErrorInDetails = errors.some(({ field }) => !QUICK_FIELDS.includes(field));
 
@@ -85,7 +87,7 @@ export function AttackForm({ form }: AttackFormProps): ReactElement {
         </Tappable>
       )}
       {showsDetails && !isEndUnderStart && endField}
-      {showsDetails && <DetailFields form={form} />}
+      {showsDetails && isFirstRenderDone && <DetailFields form={form} />}
     </FormScroll>
   );
 }

@@ -1,7 +1,7 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ITEM_KINDS } from '../../constants/labels';
 import { listChoices, narrowChoices, resolveName } from '../../domain/choices';
-import { useItems, type ListItem } from '../../hooks/useItems';
+import { useItemsSnapshot, type ListItem } from '../../hooks/useItems';
 import type { DraftActions } from '../../state/draft';
 import type { ItemKind } from '../../types/journal';
 import { Chip } from '../common/Chip';
@@ -23,11 +23,12 @@ interface ItemFieldProps {
 
 /** Picks from one of the personal lists, or adds to it. */
 export function ItemField(props: ItemFieldProps): ReactElement {
-  const items = useItems(props.kind);
+  // Saving changes the use counts, which must not reorder the chips while the form is mounted.
+  const items = useItemsSnapshot(props.kind);
   return (
     <Stack gap="sm">
       <Heading>{ITEM_KINDS[props.kind].label}</Heading>
-      {items && <ItemChips {...props} initialItems={items} />}
+      {items && <ItemChips {...props} items={items} />}
     </Stack>
   );
 }
@@ -39,10 +40,8 @@ function ItemChips({
   typed,
   error,
   actions,
-  initialItems,
-}: ItemFieldProps & { initialItems: ListItem[] }): ReactElement {
-  // Saving changes the use counts, and the chips must not reorder while the form is still up.
-  const [items] = useState(initialItems);
+  items,
+}: ItemFieldProps & { items: ListItem[] }): ReactElement {
   const choices = listChoices(kind, items, touched);
   const { own, suggested } = narrowChoices(choices, error === undefined ? typed : '', selected);
 

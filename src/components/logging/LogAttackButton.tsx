@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useOngoing } from '../../hooks/useAttacks';
+import { usePrefetchItems } from '../../hooks/useItems';
 import { Button } from '../common/Button';
 import { EndOngoingDialog } from './EndOngoingDialog';
 
@@ -11,6 +12,8 @@ interface LogAttackButtonProps {
 export function LogAttackButton({ onReady }: LogAttackButtonProps): ReactElement {
   const ongoing = useOngoing();
   const [isAsking, setIsAsking] = useState(false);
+  // Quick log then has its trigger chips in its first frame.
+  usePrefetchItems('trigger');
 
   function handleEnded(): void {
     setIsAsking(false);

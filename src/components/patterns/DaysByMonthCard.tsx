@@ -16,8 +16,8 @@ import { averagesBasis, visitMonthLabel } from './visitLabels';
 const TITLE = 'Attack days and medicine days by month';
 
 const SERIES = [
-  { count: 'attackDays', label: 'Attack days', color: 'goldLine' },
-  { count: 'medicineDays', label: 'Medicine days', color: 'outline' },
+  { count: 'attackDays', label: 'Attack days', colorName: 'goldLine' },
+  { count: 'medicineDays', label: 'Medicine days', colorName: 'outline' },
 ] as const;
 
 export function DaysByMonthCard({
@@ -43,11 +43,11 @@ export function DaysByMonthCard({
     <Card>
       <Stack gap="xs">
         <Row wrap>
-          {SERIES.map(({ count, label, color }) => (
+          {SERIES.map(({ count, label, colorName }) => (
             <Stat
               key={count}
               label={label}
-              color={color}
+              color={colorName}
               value={formatDecimal(averages[count])}
               unit="a month"
               style={layout.half}
@@ -67,7 +67,7 @@ export function DaysByMonthCard({
           showsValues
           thinsLabels
           summary={[TITLE, ...spokenMonths].join('. ')}
-          series={SERIES.map(({ color }) => color)}
+          series={SERIES.map(({ colorName }) => colorName)}
           groups={groups}
         />
       </ChartOrTable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useClock } from '../../contexts/ClockContext';
 import type { MonthReport } from '../../domain/monthReport';
 import type { LogFilter } from '../../state/browsing';
+import { Deferred } from '../common/Deferred';
 import { EmptyState } from '../common/EmptyState';
 import { AttacksPerDayCard } from './AttacksPerDayCard';
 import { DayCountsCard } from './DayCountsCard';
@@ -50,22 +51,24 @@ export function MonthPatterns({ report, onFilter }: MonthPatternsProps): ReactEl
       <HeadlineCards summary={summary} />
       <AttacksPerDayCard days={dayCounts.days} />
       {dayCards}
-      <RankedCard
-        title="Triggers"
-        subtitle={LOGGED_WITH}
-        items={rankings.triggers}
-        onOpen={(triggerId) => onFilter({ kind: 'trigger', month, triggerId })}
-      />
-      {attacksWithTriggers >= ATTACKS_FOR_PAIRS && rankings.pairs.length > 0 && (
-        <TriggerMapCard rows={rankings.triggerMap} />
-      )}
-      <PairsCard
-        pairs={rankings.pairs}
-        attacksWithTriggers={attacksWithTriggers}
-        when="this month"
-      />
-      <TreatmentsCard treatments={rankings.treatments} />
-      <RankedCard title="Symptoms" subtitle={LOGGED_WITH} items={rankings.symptoms} />
+      <Deferred>
+        <RankedCard
+          title="Triggers"
+          subtitle={LOGGED_WITH}
+          items={rankings.triggers}
+          onOpen={(triggerId) => onFilter({ kind: 'trigger', month, triggerId })}
+        />
+        {attacksWithTriggers >= ATTACKS_FOR_PAIRS && rankings.pairs.length > 0 && (
+          <TriggerMapCard rows={rankings.triggerMap} />
+        )}
+        <PairsCard
+          pairs={rankings.pairs}
+          attacksWithTriggers={attacksWithTriggers}
+          when="this month"
+        />
+        <TreatmentsCard treatments={rankings.treatments} />
+        <RankedCard title="Symptoms" subtitle={LOGGED_WITH} items={rankings.symptoms} />
+      </Deferred>
     </>
   );
 }

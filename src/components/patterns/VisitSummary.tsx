@@ -6,6 +6,7 @@ import { formatCount, formatDecimal, formatDuration } from '../../utils/format';
 import { DataTable } from '../charts/DataTable';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Deferred } from '../common/Deferred';
 import { EmptyState } from '../common/EmptyState';
 import { GroupHeading } from '../common/Heading';
 import { DaysByMonthCard } from './DaysByMonthCard';
@@ -72,16 +73,23 @@ export function VisitSummary({ report }: VisitSummaryProps): ReactElement {
           In hours and minutes, of the attacks that have ended.
         </AppText>
       </Card>
-      <TreatmentsCard showsBasis treatments={rankings.treatments} />
-      <MedicineNotice months={recorded} />
-      <RankedCard title="Triggers" subtitle={loggedWith} items={rankings.triggers} limit={TOP} />
-      <PairsCard
-        pairs={rankings.pairs.slice(0, TOP)}
-        attacksWithTriggers={attacksWithTriggers}
-        when="in these months"
-      />
-      <RankedCard title="Symptoms" subtitle={loggedWith} items={rankings.symptoms} limit={TOP} />
-      <RankedCard title="Locations" subtitle={loggedWith} items={rankings.locations} limit={TOP} />
+      <Deferred>
+        <TreatmentsCard showsBasis treatments={rankings.treatments} />
+        <MedicineNotice months={recorded} />
+        <RankedCard title="Triggers" subtitle={loggedWith} items={rankings.triggers} limit={TOP} />
+        <PairsCard
+          pairs={rankings.pairs.slice(0, TOP)}
+          attacksWithTriggers={attacksWithTriggers}
+          when="in these months"
+        />
+        <RankedCard title="Symptoms" subtitle={loggedWith} items={rankings.symptoms} limit={TOP} />
+        <RankedCard
+          title="Locations"
+          subtitle={loggedWith}
+          items={rankings.locations}
+          limit={TOP}
+        />
+      </Deferred>
     </>
   );
 }

@@ -51,7 +51,7 @@ export async function saveAttack(
     previous?.treatments ?? [],
     draft.treatments,
   );
-  if (endAt === null) await forgetEnding(db, id);
+  if (previous && endAt === null) await forgetEnding(db, id);
 
   return found(await getAttack(db, id));
 }

@@ -111,7 +111,8 @@ export class ScreenTraversal {
   private async visitPatterns(): Promise<void> {
     const { app } = this;
     await app.openTab('Patterns');
-    await this.checkWhenVisible('Patterns', app.getHeading('Worth raising with a doctor'));
+    await expectVisible(app.getHeading('Worth raising with a doctor'));
+    await this.checkWhenVisible('Patterns', app.getHeading('Symptoms'));
     const chartCount = await app.getButton('View as table').count();
     for (let index = 0; index < chartCount; index++) {
       await app.getButton('View as table').first().click();
@@ -124,7 +125,8 @@ export class ScreenTraversal {
     await app.openTab('Patterns');
     await app.tapButtons('Visit summary');
     await app.getRadio('12 months').click();
-    await this.checkWhenVisible('Visit summary', app.getHeading('1 June 2025 to today'));
+    await expectVisible(app.getHeading('1 June 2025 to today'));
+    await this.checkWhenVisible('Visit summary', app.getHeading('Locations'));
     await app.tapButtons('Back');
   }
 
