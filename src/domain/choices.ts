@@ -7,7 +7,7 @@ import { matchesQuery } from './search';
 /** A list shorter than this is filled out with suggestions. */
 const FULL_LIST = 8;
 
-export interface Choices {
+interface Choices {
   /** The person's own names: the visible list in its order, then the extra ones. */
   own: string[];
   suggested: string[];

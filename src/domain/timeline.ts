@@ -2,7 +2,7 @@ import { HELPED } from '../constants/labels';
 import type { Attack, Instant } from '../types/journal';
 import { joinPresent } from '../utils/format';
 
-export interface TimelineEvent {
+interface TimelineEvent {
   key: string;
   at: Instant | null;
   title: string;

@@ -3,7 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Appearance } from '../constants/themes';
 import type { SmallSettings } from '../types/device';
 
-export interface AppearanceState {
+interface AppearanceState {
   isLoaded: boolean;
   /** Dim lies over the usual theme, so switching it off brings that one back. */
   isDim: boolean;

@@ -3,7 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import type { Instant, Month } from '../types/journal';
 import { dayOf, monthStart } from './time';
 
-export interface DateStyle {
+interface DateStyle {
   uses24Hour: boolean;
   /** An ISO 3166 country code, which decides whether the day or the month comes first. */
   region: string | null;
