@@ -5,8 +5,8 @@ import type { JournalReads } from '../data/JournalStore';
 const latestReads = new WeakMap<Journal, Promise<unknown>>();
 
 /**
- * Runs `read` on the open `journal`. Concurrent reads resolve together, so their results render in
- * one commit and no frame mixes old and new data.
+ * Runs `read` on the open `journal`. Concurrent reads resolve together, and the scheduler in
+ * queryClient.ts renders their results in one commit. Later pages of the Log are separate reads.
  */
 export async function readJournal<Data>(
   journal: Journal,

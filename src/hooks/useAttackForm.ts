@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
@@ -54,7 +55,7 @@ export function useAttackForm(attack?: Attack): AttackFormModel {
   // Throwing here would unmount the draft. The store repeats the ongoing check on save.
   const ongoing = useOngoing({ throwOnError: false });
   const isAnotherOngoing = !!ongoing && isOther(ongoing);
-  const near =
+  const nearbyAttacks =
     useAttacksAround({ from: toSave.startAt, to: toSave.endAt ?? now }, { throwOnError: false }) ??
     [];
 
@@ -74,9 +75,9 @@ export function useAttackForm(attack?: Attack): AttackFormModel {
     ...state,
     initial,
     errors: draftErrors(toSave, now, isAnotherOngoing),
-    timeNotices: timeNotices(toSave, near.filter(isOther), now),
+    timeNotices: timeNotices(toSave, nearbyAttacks.filter(isOther), now),
     takenAtNotices: takenAtNotices(toSave, now),
-    isChanged: JSON.stringify(toSave) !== JSON.stringify(cleanDraft(initial)),
+    isChanged: !isEqual(toSave, cleanDraft(initial)),
     refusals,
     status,
     save,

@@ -1,6 +1,7 @@
-import { usePrefetchQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useParts } from '../contexts/PartsContext';
+import type { Journal } from '../data/journal';
 import type { Item, ItemKind, Treatment } from '../types/journal';
 import { readJournal } from './readJournal';
 import { useRead } from './useRead';
@@ -19,8 +20,7 @@ interface ItemsQueryOptions {
   queryFn: () => Promise<ListItem[]>;
 }
 
-function useItemsQueryOptions(kind: ItemKind): ItemsQueryOptions {
-  const { journal } = useParts();
+function buildItemsQuery(journal: Journal, kind: ItemKind): ItemsQueryOptions {
   return {
     queryKey: ['items', kind],
     queryFn: () => readJournal<ListItem[]>(journal, (store) => store[LISTS[kind]]()),
@@ -28,20 +28,29 @@ function useItemsQueryOptions(kind: ItemKind): ItemsQueryOptions {
 }
 
 export function useItems(kind: ItemKind): ListItem[] | undefined {
-  return useQuery(useItemsQueryOptions(kind)).data;
+  const { journal } = useParts();
+  return useQuery(buildItemsQuery(journal, kind)).data;
 }
 
 /** Returns the list as it was when first loaded by the caller. Later writes do not refetch it. */
 export function useItemsSnapshot(kind: ItemKind): ListItem[] | undefined {
+  const { journal } = useParts();
   const [snapshot, setSnapshot] = useState<ListItem[]>();
-  const { data } = useQuery({ ...useItemsQueryOptions(kind), enabled: !snapshot });
+  const { data } = useQuery({ ...buildItemsQuery(journal, kind), enabled: !snapshot });
   if (data && !snapshot) setSnapshot(data);
   return snapshot;
 }
 
-/** Loads the list into the cache without subscribing to it. */
+/** Loads the list into the cache on mount. A failure is not cached. */
 export function usePrefetchItems(kind: ItemKind): void {
-  usePrefetchQuery(useItemsQueryOptions(kind));
+  const { journal } = useParts();
+  const client = useQueryClient();
+  useEffect(() => {
+    const query = buildItemsQuery(journal, kind);
+    client
+      .query(query)
+      .catch(() => client.removeQueries({ queryKey: query.queryKey, type: 'inactive' }));
+  }, [client, journal, kind]);
 }
 
 export function useAttackCount(kind: ItemKind, id: string): number | undefined {

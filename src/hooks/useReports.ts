@@ -62,6 +62,7 @@ export function useVisitReport(range: VisitRange): VisitReport | undefined {
   // Prefetches the slowest range once the first report has loaded.
   useRead(['visit', 12, monthOf(now)], (store) => readVisitRecords(store, 12, now), {
     enabled: report !== undefined,
+    throwOnError: false,
   });
   return report;
 }

@@ -32,16 +32,17 @@ function forEachKind<Value>(valueOf: (kind: ItemKind) => Value): Record<ItemKind
   };
 }
 
-function withName(
+/** Returns `draft` with `name` added. A treatment is added as `uses`. */
+function addName(
   draft: AttackDraft,
   kind: ItemKind,
   name: string,
-  use?: Partial<TreatmentDraft>,
+  uses = [newTreatmentDraft(name, null)],
 ): AttackDraft {
   const names = namesOn(draft, kind);
   if (cleanLine(name) === '' || names.some(sameNameAs(name))) return draft;
   return kind === 'treatment'
-    ? { ...draft, treatments: [...draft.treatments, { ...newTreatmentDraft(name, null), ...use }] }
+    ? { ...draft, treatments: [...draft.treatments, ...uses] }
     : { ...draft, [TAG_FIELDS[kind]]: [...names, name] };
 }
 
@@ -54,7 +55,7 @@ function withoutName(draft: AttackDraft, kind: ItemKind, name: string): AttackDr
 /** What Save would store: the draft, with any text left in an "+ Add" field. */
 export function draftToSave({ draft, typed }: Pick<DraftState, 'draft' | 'typed'>): AttackDraft {
   const kinds = Object.keys(typed) as ItemKind[];
-  return cleanDraft(kinds.reduce((whole, kind) => withName(whole, kind, typed[kind]), draft));
+  return cleanDraft(kinds.reduce((whole, kind) => addName(whole, kind, typed[kind]), draft));
 }
 
 export function createDraftStore(initial: AttackDraft): StoreApi<DraftState> {
@@ -62,7 +63,33 @@ export function createDraftStore(initial: AttackDraft): StoreApi<DraftState> {
   let usesAdded = 0;
   const nextId = (): string => `new-${++usesAdded}`;
 
-  return createStore<DraftState>((set) => {
+  // Keyed by treatment name. Selecting the treatment again restores its doses, times and ratings.
+  const deselectedUses = new Map<string, TreatmentDraft[]>();
+
+  function restoreOrCreateUses(name: string, dose: string | null): TreatmentDraft[] {
+    const restoredUses = deselectedUses.get(name);
+    deselectedUses.delete(name);
+    return restoredUses ?? [{ ...newTreatmentDraft(name, dose), id: nextId() }];
+  }
+
+  return createStore<DraftState>((set, get) => {
+    function selectName(kind: ItemKind, name: string, dose: string | null): void {
+      const { draft, typed, touched } = get();
+      const uses = kind === 'treatment' ? restoreOrCreateUses(name, dose) : [];
+      set({
+        draft: addName(draft, kind, name, uses),
+        typed: { ...typed, [kind]: '' },
+        touched: { ...touched, [kind]: [...new Set([...touched[kind], name])] },
+      });
+    }
+
+    function deselectName(kind: ItemKind, name: string): void {
+      const { draft } = get();
+      const uses = draft.treatments.filter((use) => use.name === name);
+      if (kind === 'treatment' && uses.length > 0) deselectedUses.set(name, uses);
+      set({ draft: withoutName(draft, kind, name) });
+    }
+
     const replaceUse = (index: number, replace: (use: TreatmentDraft) => TreatmentDraft[]): void =>
       set(({ draft }) => ({
         draft: {
@@ -78,17 +105,8 @@ export function createDraftStore(initial: AttackDraft): StoreApi<DraftState> {
       actions: {
         change: (fields) => set(({ draft }) => ({ draft: { ...draft, ...fields } })),
         type: (kind, text) => set(({ typed }) => ({ typed: { ...typed, [kind]: text } })),
-        select: (kind, name, dose) =>
-          set(({ draft, typed, touched }) => ({
-            draft: withName(draft, kind, name, { id: nextId(), dose }),
-            typed: { ...typed, [kind]: '' },
-            touched: { ...touched, [kind]: [...new Set([...touched[kind], name])] },
-          })),
-        deselect: (kind, name) =>
-          set(({ draft, typed }) => ({
-            draft: withoutName(draft, kind, name),
-            typed: { ...typed, [kind]: '' },
-          })),
+        select: selectName,
+        deselect: deselectName,
         changeUse: (index, fields) => replaceUse(index, (use) => [{ ...use, ...fields }]),
         repeatUse: (index) =>
           replaceUse(index, (use) => [

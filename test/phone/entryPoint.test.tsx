@@ -13,7 +13,7 @@ import type { Parts } from '../../src/contexts/PartsContext';
 import { phoneDevice } from '../../src/services/phoneDevice';
 import { flushUpdates } from '../support/asyncUpdates';
 import { createSqlJsFile } from '../support/sqlJs';
-import { press } from '../support/userActions';
+import { pressControls } from '../support/userActions';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-haptics');
@@ -57,7 +57,7 @@ it.each([
 
 it('stores a logged attack through expo-sqlite, with a 21-character id', async () => {
   await renderRootComponent();
-  await press('Log attack', 'Save');
+  await pressControls('Log attack', 'Save');
   expect(await database.getAllAsync('SELECT id FROM attacks', [])).toEqual([
     { id: expect.stringMatching(/^[\w-]{21}$/) },
   ]);

@@ -4,7 +4,7 @@ import { runAndFlush } from '../support/asyncUpdates';
 import { buildDraft } from '../support/builders';
 import { launchApp } from '../support/launchApp';
 import { getNativeView, LOG_ROW } from '../support/screenQueries';
-import { performAccessibilityAction, press } from '../support/userActions';
+import { performAccessibilityAction, pressControls } from '../support/userActions';
 
 const getNativeSlider = () => getNativeView('RNCSlider');
 const getAdjustable = () => screen.getByRole('adjustable', { name: 'Severity' });
@@ -16,7 +16,7 @@ const dragSlider = (value: number) =>
 
 async function openEditForm(severity: number) {
   const app = await launchApp({ attacks: [buildDraft({ severity })], Slider: PhoneSlider });
-  await press(LOG_ROW, 'Edit');
+  await pressControls(LOG_ROW, 'Edit');
   return app;
 }
 
@@ -34,13 +34,13 @@ it('configures the native slider for taps and whole steps from 1 to 10', async (
 it('saves the severity set by dragging', async () => {
   const { readAttacks } = await openEditForm(5);
   await dragSlider(8);
-  await press('Save');
+  await pressControls('Save');
   expect(await readAttacks()).toMatchObject([{ severity: 8 }]);
 });
 
 it('moves the thumb when a step button changes the severity', async () => {
   await openEditForm(5);
-  await press('Decrease severity');
+  await pressControls('Decrease severity');
   expect(getNativeSlider()).toHaveProp('value', 4);
 });
 

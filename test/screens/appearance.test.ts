@@ -4,14 +4,14 @@ import { THEMES } from '../../src/constants/themes';
 import { deferCalls } from '../support/asyncUpdates';
 import { launchApp, prepareApp } from '../support/launchApp';
 import { getField, queryHeading } from '../support/screenQueries';
-import { enterText, press } from '../support/userActions';
+import { enterText, pressControls } from '../support/userActions';
 
 const { dark, dim, light } = THEMES;
 
 describe('at launch', () => {
   async function relaunchInDimWithPendingSettings() {
     const { device, settings, launch } = await launchApp();
-    await press('Dim screen');
+    await pressControls('Dim screen');
     screen.unmount();
     device.showTheme.mockClear();
     const settingsRead = deferCalls(settings, 'getItem');
@@ -52,13 +52,13 @@ describe.each([
 ])('selecting %s', (name, theme) => {
   it('updates the native theme', async () => {
     const { device } = await launchApp();
-    await press('Settings', name);
+    await pressControls('Settings', name);
     expect(device.showTheme).toHaveBeenLastCalledWith(theme.scheme, theme.colors.page);
   });
 
   it(`makes the keyboard ${theme.scheme}`, async () => {
     await launchApp();
-    await press('Settings', name, 'Log', 'Search');
+    await pressControls('Settings', name, 'Log', 'Search');
     expect(getField('Search')).toHaveProp('keyboardAppearance', theme.scheme);
   });
 });
@@ -66,18 +66,18 @@ describe.each([
 it.each(['dark', 'light'] as const)('follows a %s system scheme under System', async (scheme) => {
   jest.mocked(useColorScheme).mockReturnValue(scheme);
   const { device } = await launchApp();
-  await press('Settings', 'System');
+  await pressControls('Settings', 'System');
   expect(queryHeading('Settings')).toHaveStyle({ color: THEMES[scheme].colors.text });
   expect(device.showTheme).toHaveBeenLastCalledWith('system', THEMES[scheme].colors.page);
 });
 
 it('restores the previous theme when Dim is switched off after a restart', async () => {
   const { launch } = await launchApp();
-  await press('Settings', 'Light', 'Log', 'Dim screen');
+  await pressControls('Settings', 'Light', 'Log', 'Dim screen');
   screen.unmount();
   await launch();
 
-  await press('Dim screen');
+  await pressControls('Dim screen');
   expect(queryHeading('Log')).toHaveStyle({ color: light.colors.text });
 });
 
@@ -85,11 +85,11 @@ it('writes only the appearance to the settings storage', async () => {
   const { settings, launch } = await prepareApp();
   const setItem = jest.spyOn(settings, 'setItem');
   await launch();
-  await press('Log attack', 'Stress', 'More details');
+  await pressControls('Log attack', 'Stress', 'More details');
   await enterText('Notes', 'Private');
-  await press('Save', 'End now', 'Search');
+  await pressControls('Save', 'End now', 'Search');
   await enterText('Search', 'Private');
-  await press('Dim screen');
+  await pressControls('Dim screen');
 
   expect(setItem).toHaveBeenCalled();
   for (const [key, value] of setItem.mock.calls) {

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Backdrop } from '../../src/components/common/Backdrop';
 import { runAndFlush } from '../support/asyncUpdates';
 import { buildOngoingDraft, launchApp } from '../support/launchApp';
 import { getField, queryDialogs } from '../support/screenQueries';
-import { enterText, press, PRESS_EVENT } from '../support/userActions';
+import { enterText, pressControls, PRESS_EVENT } from '../support/userActions';
 
 function pressBackdrop() {
   const view = screen.UNSAFE_getByType(Backdrop).findByType(View);
@@ -14,7 +15,7 @@ function pressBackdrop() {
 describe('a tap outside a sheet', () => {
   beforeEach(async () => {
     await launchApp({ attacks: [buildOngoingDraft()] });
-    await press('Add treatment');
+    await pressControls('Add treatment');
   });
 
   it('closes the sheet', async () => {
@@ -24,7 +25,7 @@ describe('a tap outside a sheet', () => {
 
   it('keeps the typed text while the keyboard is visible', async () => {
     await enterText('Add treatment', 'Aspirin');
-    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+    jest.spyOn(KeyboardController, 'isVisible').mockReturnValueOnce(true);
     await pressBackdrop();
     expect(getField('Add treatment')).toHaveDisplayValue('Aspirin');
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDraft, buildTreatmentUse } from '../support/builders';
 import { buildOngoingDraft, launchApp } from '../support/launchApp';
 import { getField, LOG_ROW, queryHeading } from '../support/screenQueries';
-import { enterText, press } from '../support/userActions';
+import { enterText, pressControls } from '../support/userActions';
 
 const MARKER = 'Zebra';
 const MARKED_FIELDS = {
@@ -15,9 +15,9 @@ const MARKED_FIELDS = {
 const attacks = [buildDraft(MARKED_FIELDS)];
 
 async function deleteAllData() {
-  await press('Settings', 'Delete all data');
+  await pressControls('Settings', 'Delete all data');
   await enterText('Type DELETE to confirm', 'DELETE');
-  await press('Delete everything');
+  await pressControls('Delete everything');
   expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
 }
 
@@ -35,9 +35,9 @@ function serializeCaches(): string {
 describe('Delete all data', () => {
   it('leaves no journal text in the query and mutation caches', async () => {
     await launchApp({ attacks });
-    await press(LOG_ROW, 'Edit', 'Neck', 'Save', 'Back', 'Search');
+    await pressControls(LOG_ROW, 'Edit', 'Neck', 'Save', 'Back', 'Search');
     await enterText('Search', MARKER);
-    await press('Patterns', 'Visit summary', 'Back', 'Previous month');
+    await pressControls('Patterns', 'Visit summary', 'Back', 'Previous month');
     expect(serializeCaches()).toContain(MARKER);
 
     await deleteAllData();
@@ -46,50 +46,50 @@ describe('Delete all data', () => {
 
   it('clears the Log filter', async () => {
     await launchApp({ attacks });
-    await press('Patterns', `${MARKER} trigger: 1 (100%)`);
+    await pressControls('Patterns', `${MARKER} trigger: 1 (100%)`);
     await deleteAllData();
     expect(screen.queryByRole('button', { name: 'Clear filter' })).not.toBeOnTheScreen();
   });
 
   it('clears the search text', async () => {
     await launchApp({ attacks });
-    await press('Search');
+    await pressControls('Search');
     await enterText('Search', MARKER);
     await deleteAllData();
-    await press('Search');
+    await pressControls('Search');
     expect(getField('Search')).toHaveDisplayValue('');
   });
 
   it('resets Patterns to an empty current month', async () => {
     await launchApp({ attacks });
-    await press('Patterns', 'Previous month');
+    await pressControls('Patterns', 'Previous month');
     await deleteAllData();
-    await press('Patterns');
+    await pressControls('Patterns');
     expect(queryHeading('March 2026')).toBeOnTheScreen();
     expect(screen.getByText('No attacks in this month.')).toBeOnTheScreen();
   });
 
   it('leaves no earlier draft or item in Quick log', async () => {
     await launchApp({ attacks });
-    await press('Log attack', 'More details');
+    await pressControls('Log attack', 'More details');
     await enterText('Notes', MARKER);
-    await press('Save');
+    await pressControls('Save');
     await deleteAllData();
-    await press('Log attack', 'More details');
+    await pressControls('Log attack', 'More details');
     expect(getField('Notes')).toHaveDisplayValue('');
     expect(screen.queryAllByText(MARKER, { exact: false }).length).toBe(0);
   });
 
   it('removes the Ended card', async () => {
     await launchApp({ attacks: [buildOngoingDraft(MARKED_FIELDS)] });
-    await press('End now');
+    await pressControls('End now');
     await deleteAllData();
     expect(queryHeading('Ended')).not.toBeOnTheScreen();
   });
 
   it('removes a pending Undo', async () => {
     await launchApp({ attacks: [buildOngoingDraft()] });
-    await press('Add treatment', 'Ibuprofen');
+    await pressControls('Add treatment', 'Ibuprofen');
     expect(screen.getByText('Undo')).toBeOnTheScreen();
     await deleteAllData();
     expect(screen.queryByText('Undo')).not.toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { buildDraft, parseInstant } from '../support/builders';
 import { buildOngoingDraft, launchApp, NOW, type TestApp } from '../support/launchApp';
 import { getButton, getTextContent, LOG_ROW, queryHeading } from '../support/screenQueries';
 import { advanceTime, advanceTimeInBackground, runInBackground } from '../support/systemEvents';
-import { press } from '../support/userActions';
+import { pressControls } from '../support/userActions';
 
 const launchInUsRegion = (uses24Hour: boolean) =>
   launchApp({
@@ -24,12 +24,12 @@ describe.each([
   });
 
   it(`the detail shows ${expectedTime}`, async () => {
-    await press(LOG_ROW);
+    await pressControls(LOG_ROW);
     expect(screen.getByText(expectedTime)).toBeOnTheScreen();
   });
 
   it(`the form shows ${expectedTime}`, async () => {
-    await press(LOG_ROW, 'Edit');
+    await pressControls(LOG_ROW, 'Edit');
     expect(getButton('Start')).toHaveAccessibilityValue({ text: `Tue, Mar 10 · ${expectedTime}` });
   });
 });
@@ -46,7 +46,7 @@ it.each([
   [6, 'SSMTWTF'],
 ] as const)('orders the calendar for firstWeekday %i as %s', async (firstWeekday, expected) => {
   await launchApp({ attacks: [buildDraft()], clock: { firstWeekday } });
-  await press('Patterns');
+  await pressControls('Patterns');
   const weekdays = screen.getAllByText(/^[SMTWF]$/, { includeHiddenElements: true });
   expect(weekdays.map(getTextContent).join('')).toBe(expected);
 });
@@ -72,28 +72,28 @@ describe('a time zone change in the background', () => {
     { outcome: 'discarded', exitPath: ['Cancel', 'Discard'] },
   ])('reloads only after an open form is $outcome', async ({ exitPath }) => {
     const { device } = await launchApp();
-    await press('Log attack', 'Neck');
+    await pressControls('Log attack', 'Neck');
     await changeTimeZone(device);
     expect(device.reload).not.toHaveBeenCalled();
 
-    await press(...exitPath);
+    await pressControls(...exitPath);
     expect(device.reload).toHaveBeenCalledTimes(1);
   });
 
   it('reloads only after an open sheet is closed', async () => {
     const { device } = await launchApp({ attacks: [buildOngoingDraft()] });
-    await press('Add treatment');
+    await pressControls('Add treatment');
     await changeTimeZone(device);
     expect(device.reload).not.toHaveBeenCalled();
 
-    await press('Close');
+    await pressControls('Close');
     expect(device.reload).toHaveBeenCalledTimes(1);
   });
 
   it('reloads only after a pending write completes', async () => {
     const { device, store } = await launchApp({ attacks: [buildOngoingDraft()] });
     const write = deferCalls(store, 'endAttack');
-    await press('End now');
+    await pressControls('End now');
     await changeTimeZone(device);
     expect(device.reload).not.toHaveBeenCalled();
 
@@ -103,9 +103,9 @@ describe('a time zone change in the background', () => {
 
   it('leaves the draft of an open form unchanged', async () => {
     const { device, readAttacks } = await launchApp();
-    await press('Log attack', 'Neck');
+    await pressControls('Log attack', 'Neck');
     await changeTimeZone(device);
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([{ startAt: NOW, locations: ['neck'] }]);
   });
 });
@@ -129,17 +129,17 @@ describe.each([
     });
 
     it('moves Patterns to the new month', async () => {
-      await press('Patterns');
+      await pressControls('Patterns');
       expect(queryHeading('July 2026')).toBeOnTheScreen();
       await advanceClock(MINUTE);
       expect(queryHeading('August 2026')).toBeOnTheScreen();
     });
 
     it('makes the new month reachable from an earlier one', async () => {
-      await press('Patterns', 'Previous month');
+      await pressControls('Patterns', 'Previous month');
       await advanceClock(MINUTE);
       expect(queryHeading('June 2026')).toBeOnTheScreen();
-      await press('Next month', 'Next month');
+      await pressControls('Next month', 'Next month');
       expect(queryHeading('August 2026')).toBeOnTheScreen();
     });
   });
@@ -152,9 +152,9 @@ describe.each([
 
   it('does not move the start of an open Quick log', async () => {
     const { readAttacks } = await launchApp();
-    await press('Log attack');
+    await pressControls('Log attack');
     await advanceClock(10 * MINUTE);
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([{ startAt: NOW }]);
   });
 });

@@ -12,7 +12,7 @@ import {
   queryDialogs,
   type TestElement,
 } from '../support/screenQueries';
-import { enterText, press, PRESS_EVENT } from '../support/userActions';
+import { enterText, pressControls, PRESS_EVENT } from '../support/userActions';
 
 describe('repeated presses during a pending write cause one write', () => {
   /** Presses twice before the next render and once after it. */
@@ -22,13 +22,13 @@ describe('repeated presses during a pending write cause one write', () => {
       fireEvent.press(control, PRESS_EVENT);
       fireEvent.press(control, PRESS_EVENT);
     });
-    await press(name);
+    await pressControls(name);
   }
 
   it('on Save', async () => {
     const { store } = await launchApp();
     const write = deferCalls(store, 'saveAttack');
-    await press('Log attack');
+    await pressControls('Log attack');
     await pressRepeatedly('Save');
     await write.resume();
     expect(store.saveAttack).toHaveBeenCalledTimes(1);
@@ -45,7 +45,7 @@ describe('repeated presses during a pending write cause one write', () => {
   it.each(['Sleep', '+ Add'])('on "%s" in the treatment sheet', async (name) => {
     const { store } = await launchApp({ attacks: [buildOngoingDraft()] });
     const write = deferCalls(store, 'addTreatmentUse');
-    await press('Add treatment');
+    await pressControls('Add treatment');
     await enterText('Add treatment', 'Sleep');
     await pressRepeatedly(name);
     await write.resume();
@@ -106,21 +106,21 @@ describe('a second touch', () => {
 
   it('steps the severity again', async () => {
     await launchApp();
-    await press('Log attack');
+    await pressControls('Log attack');
     await doubleTapControl('Increase severity');
     expect(getField('Severity')).toHaveAccessibilityValue({ now: 7 });
   });
 
   it('does not collapse More details', async () => {
     await launchApp();
-    await press('Log attack');
+    await pressControls('Log attack');
     await doubleTapControl('More details');
     expect(getControl('More details')).toBeExpanded();
   });
 
   it('does not deselect a treatment chip', async () => {
     await launchApp();
-    await press('Log attack', 'More details');
+    await pressControls('Log attack', 'More details');
     await doubleTapControl('Ibuprofen');
     expect(getChip('Ibuprofen')).toBeChecked();
   });
@@ -128,9 +128,9 @@ describe('a second touch', () => {
   it('does not repeat Another dose', async () => {
     const use = buildTreatmentUse('Ibuprofen');
     const { readAttacks } = await launchApp({ attacks: [buildDraft({ treatments: [use] })] });
-    await press(LOG_ROW, 'Edit');
+    await pressControls(LOG_ROW, 'Edit');
     await doubleTapControl('Another dose');
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([{ treatments: [use, use] }]);
   });
 });

@@ -5,7 +5,7 @@ import { buildDraft } from '../support/builders';
 import { FakeSlider } from '../support/fakeParts';
 import { launchApp, prepareApp } from '../support/launchApp';
 import { getButton, getChip, LOG_ROW, queryHeading } from '../support/screenQueries';
-import { enterText, pickDateTime, press } from '../support/userActions';
+import { enterText, pickDateTime, pressControls } from '../support/userActions';
 import { WRITE_ERROR_MESSAGE } from '../support/writeFailures';
 
 const RENDER_ERROR_TITLE = "This screen couldn't be shown";
@@ -31,13 +31,13 @@ describe.each([
   it('Log and Patterns show the error instead of the empty state', async () => {
     await launchWithOpenError(code);
     expectErrorScreen(title);
-    await press('Patterns');
+    await pressControls('Patterns');
     expectErrorScreen(title);
   });
 
   it('a failed Retry does not discard the journal', async () => {
     const { journal } = await launchWithOpenError(code);
-    await press('Retry');
+    await pressControls('Retry');
     expectErrorScreen(title);
     expect(journal.discard).not.toHaveBeenCalled();
   });
@@ -45,23 +45,23 @@ describe.each([
   it('a successful Retry shows the journal', async () => {
     const { clearFault } = await launchWithOpenError(code);
     clearFault();
-    await press('Retry');
+    await pressControls('Retry');
     expect(getButton(LOG_ROW)).toBeOnTheScreen();
   });
 });
 
 it('recovers the Log after a successful Retry in Patterns', async () => {
   const { clearFault } = await launchWithOpenError('open_failed');
-  await press('Patterns');
+  await pressControls('Patterns');
   clearFault();
-  await press('Retry', 'Log');
+  await pressControls('Retry', 'Log');
   expect(getButton(LOG_ROW)).toBeOnTheScreen();
 });
 
 describe('Start a new journal', () => {
   async function openDiscardDialog(confirmationText: string) {
     const app = await launchWithOpenError('damaged');
-    await press('Start a new journal');
+    await pressControls('Start a new journal');
     await enterText('Type DELETE to confirm', confirmationText);
     return app;
   }
@@ -69,7 +69,7 @@ describe('Start a new journal', () => {
   async function failDiscard() {
     const { journal } = await openDiscardDialog('DELETE');
     journal.discard.mockRejectedValueOnce(new JournalError('write_failed'));
-    await press('Delete everything');
+    await pressControls('Delete everything');
   }
 
   it.each(['open_failed', 'newer_version'] as const)('is not offered for %s', async (code) => {
@@ -79,7 +79,7 @@ describe('Start a new journal', () => {
 
   it('requires DELETE to be typed', async () => {
     const { journal } = await openDiscardDialog('DELET');
-    await press('Delete everything');
+    await pressControls('Delete everything');
     expect(journal.discard).not.toHaveBeenCalled();
   });
 
@@ -89,7 +89,7 @@ describe('Start a new journal', () => {
       await store.deleteAll();
       clearFault();
     });
-    await press('Delete everything');
+    await pressControls('Delete everything');
     expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
   });
 
@@ -100,7 +100,7 @@ describe('Start a new journal', () => {
 
   it('reopens without the previous error', async () => {
     await failDiscard();
-    await press('Cancel', 'Start a new journal');
+    await pressControls('Cancel', 'Start a new journal');
     expect(screen.queryByText(WRITE_ERROR_MESSAGE)).not.toBeOnTheScreen();
   });
 });
@@ -113,17 +113,17 @@ describe('a failed read', () => {
 
   it('in Patterns shows an error until Retry succeeds', async () => {
     const read = await launchWithFailingRead('listAttacksTouching');
-    await press('Patterns');
+    await pressControls('Patterns');
     expectErrorScreen("Couldn't read your journal");
 
     read.mockRestore();
-    await press('Retry');
+    await pressControls('Retry');
     expect(screen.getByLabelText('Attacks: 1')).toBeOnTheScreen();
   });
 
   it("of a form's overlap check does not discard the draft", async () => {
     const { store } = await launchApp();
-    await press('Log attack', 'Neck');
+    await pressControls('Log attack', 'Neck');
     jest.spyOn(store, 'listAttacksTouching').mockRejectedValue(new JournalError('read_failed'));
     await pickDateTime('Start', '2026-03-14 08:00');
     expect(getChip('Neck')).toBeChecked();
@@ -131,19 +131,19 @@ describe('a failed read', () => {
 
   it("of a form's symptom list keeps the draft for Retry", async () => {
     const { store } = await launchApp();
-    await press('Log attack', 'Neck');
+    await pressControls('Log attack', 'Neck');
     jest.spyOn(store, 'listSymptoms').mockRejectedValueOnce(new JournalError('read_failed'));
-    await press('More details');
-    await press('Retry');
+    await pressControls('More details');
+    await pressControls('Retry');
     expect(getChip('Neck')).toBeChecked();
   });
 
   it('in the attack detail shows an error with a Back button', async () => {
     await launchWithFailingRead('getAttack');
-    await press(LOG_ROW);
+    await pressControls(LOG_ROW);
     expectErrorScreen("Couldn't read your journal");
 
-    await press('Back');
+    await pressControls('Back');
     expect(getButton(LOG_ROW)).toBeOnTheScreen();
   });
 });
@@ -159,13 +159,13 @@ describe('a render error in the Log', () => {
 
   it('leaves Patterns working', async () => {
     await launchWithMalformedRow();
-    await press('Patterns');
+    await pressControls('Patterns');
     expect(screen.getByLabelText('Attacks: 1')).toBeOnTheScreen();
   });
 
   it('leaves Settings working', async () => {
     await launchWithMalformedRow();
-    await press('Settings');
+    await pressControls('Settings');
     expect(queryHeading('Settings')).toBeOnTheScreen();
   });
 });
@@ -176,21 +176,21 @@ describe('a render error in Quick log', () => {
       throw new Error('Injected render error');
     });
     await launchApp({ attacks: [buildDraft()], Slider });
-    await press('Log attack');
+    await pressControls('Log attack');
     expectErrorScreen(RENDER_ERROR_TITLE);
     return Slider;
   }
 
   it('returns to the Log on Back', async () => {
     await openQuickLogWithThrowingSlider();
-    await press('Back');
+    await pressControls('Back');
     expect(getButton(LOG_ROW)).toBeOnTheScreen();
   });
 
   it('renders the form on a successful Retry', async () => {
     const Slider = await openQuickLogWithThrowingSlider();
     Slider.mockImplementation(FakeSlider);
-    await press('Retry');
+    await pressControls('Retry');
     expect(getButton('Save')).toBeOnTheScreen();
   });
 });

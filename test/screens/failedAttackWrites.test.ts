@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildDraft, buildTreatmentUse, parseInstant } from '../support/builders';
 import { buildOngoingDraft, launchApp, NOW } from '../support/launchApp';
 import { getChip, getControl, getField, LOG_ROW, queryHeading } from '../support/screenQueries';
-import { enterText, pickDateTime, press } from '../support/userActions';
+import { enterText, pickDateTime, pressControls } from '../support/userActions';
 import { pressAndExpectFailure, pressAndExpectSuccess } from '../support/writeFailures';
 
 describe('after a failed save, Quick log', () => {
   async function failQuickLogSave() {
     const app = await launchApp();
-    await press('Log attack', 'Increase severity', 'Neck', 'Stress', 'More details');
+    await pressControls('Log attack', 'Increase severity', 'Neck', 'Stress', 'More details');
     await enterText('Notes', 'On the train');
     await enterText('Add symptom', 'Yawning');
     await pressAndExpectFailure(app, 'Save');
@@ -34,7 +34,7 @@ describe('after a failed save, Quick log', () => {
 
   it('still asks before discarding the changes', async () => {
     await failQuickLogSave();
-    await press('Cancel');
+    await pressControls('Cancel');
     expect(queryHeading('Discard changes?')).toBeOnTheScreen();
   });
 });
@@ -42,7 +42,7 @@ describe('after a failed save, Quick log', () => {
 describe('a failed write shows the error and succeeds on retry', () => {
   it('for an edit', async () => {
     const app = await launchApp({ attacks: [buildDraft({ notes: 'Before' })] });
-    await press(LOG_ROW, 'Edit');
+    await pressControls(LOG_ROW, 'Edit');
     await enterText('Notes', 'After');
     await pressAndExpectFailure(app, 'Save');
     await pressAndExpectSuccess('Save');
@@ -51,7 +51,7 @@ describe('a failed write shows the error and succeeds on retry', () => {
 
   it('for deleting an attack', async () => {
     const app = await launchApp({ attacks: [buildDraft()] });
-    await press(LOG_ROW, 'Delete');
+    await pressControls(LOG_ROW, 'Delete');
     await pressAndExpectFailure(app, 'Delete');
     await pressAndExpectSuccess('Delete');
     expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('a failed write shows the error and succeeds on retry', () => {
     { title: 'End and continue', path: ['Log attack'], name: 'End and continue' },
   ])('for $title', async ({ path, name }) => {
     const app = await launchApp({ attacks: [buildOngoingDraft()] });
-    await press(...path);
+    await pressControls(...path);
     await pressAndExpectFailure(app, name);
     await pressAndExpectSuccess(name);
     expect(await app.readAttacks()).toMatchObject([{ endAt: NOW }]);
@@ -71,7 +71,7 @@ describe('a failed write shows the error and succeeds on retry', () => {
 
   it('for a treatment taken now', async () => {
     const app = await launchApp({ attacks: [buildOngoingDraft()] });
-    await press('Add treatment');
+    await pressControls('Add treatment');
     await enterText('Add treatment', 'Ginger tea');
     await pressAndExpectFailure(app, '+ Add');
     await pressAndExpectSuccess('+ Add');
@@ -82,7 +82,7 @@ describe('a failed write shows the error and succeeds on retry', () => {
 
   it('for undoing a treatment', async () => {
     const app = await launchApp({ attacks: [buildOngoingDraft()] });
-    await press('Add treatment', 'Ibuprofen');
+    await pressControls('Add treatment', 'Ibuprofen');
     await pressAndExpectFailure(app, 'Undo');
     await pressAndExpectSuccess('Undo');
     expect(await app.readAttacks()).toMatchObject([{ treatments: [] }]);
@@ -94,7 +94,7 @@ describe('on the Ended card', () => {
     const app = await launchApp({
       attacks: [buildOngoingDraft({ treatments: [buildTreatmentUse('Sleep')] })],
     });
-    await press('End now');
+    await pressControls('End now');
     return app;
   }
 
@@ -118,7 +118,7 @@ describe('on the Ended card', () => {
 
   it('a failed change of the end succeeds on retry', async () => {
     const app = await launchWithEndedCard();
-    await press('Change end');
+    await pressControls('Change end');
     await pickDateTime('End', '2026-03-15 11:00');
     await pressAndExpectFailure(app, 'Save');
     await pressAndExpectSuccess('Save');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDraft, buildTreatmentUse } from '../support/builders';
 import { launchApp } from '../support/launchApp';
-import { enterText, press } from '../support/userActions';
+import { enterText, pressControls } from '../support/userActions';
 import {
   pressAndExpectFailure,
   pressAndExpectSuccess,
@@ -18,13 +18,13 @@ describe('in Manage lists, a failed write shows the error and succeeds on retry'
         }),
       ],
     });
-    await press('Settings', 'Manage lists');
+    await pressControls('Settings', 'Manage lists');
     return app;
   }
 
   it('for a rename', async () => {
     const app = await openManageLists();
-    await press(/^Red wine/, 'Rename');
+    await pressControls(/^Red wine/, 'Rename');
     await enterText('Name', 'Merlot');
     await pressAndExpectFailure(app, 'Save');
     await pressAndExpectSuccess('Save');
@@ -33,7 +33,7 @@ describe('in Manage lists, a failed write shows the error and succeeds on retry'
 
   it('for a merge', async () => {
     const app = await openManageLists();
-    await press(/^Red wine/, 'Merge', /^Wine/);
+    await pressControls(/^Red wine/, 'Merge', /^Wine/);
     await pressAndExpectFailure(app, 'Merge');
     await pressAndExpectSuccess('Merge');
     expect(await app.store.listTriggers()).toMatchObject([{ name: 'Wine' }]);
@@ -41,7 +41,7 @@ describe('in Manage lists, a failed write shows the error and succeeds on retry'
 
   it('for hiding an item', async () => {
     const app = await openManageLists();
-    await press(/^Red wine/);
+    await pressControls(/^Red wine/);
     await pressAndExpectFailure(app, 'Hide');
     await pressAndExpectSuccess('Hide');
     expect(await app.store.listTriggers()).toMatchObject([{ hidden: true }, { hidden: false }]);
@@ -49,7 +49,7 @@ describe('in Manage lists, a failed write shows the error and succeeds on retry'
 
   it('for deleting an item', async () => {
     const app = await openManageLists();
-    await press(/^Red wine/, 'Delete');
+    await pressControls(/^Red wine/, 'Delete');
     await pressAndExpectFailure(app, 'Delete');
     await pressAndExpectSuccess('Delete');
     expect(await app.store.listTriggers()).toMatchObject([{ name: 'Wine' }]);
@@ -57,7 +57,7 @@ describe('in Manage lists, a failed write shows the error and succeeds on retry'
 
   it('for setting a treatment type', async () => {
     const app = await openManageLists();
-    await press('Treatments', /^Blue pill/, 'Change type');
+    await pressControls('Treatments', /^Blue pill/, 'Change type');
     await pressAndExpectFailure(app, 'Triptan');
     await pressAndExpectSuccess('Triptan');
     expect(await app.store.listTreatments()).toMatchObject([{ type: 'triptan' }]);
@@ -67,7 +67,7 @@ describe('in Manage lists, a failed write shows the error and succeeds on retry'
 describe('a failed Delete all data', () => {
   async function failDeleteAll() {
     const app = await launchApp({ attacks: [buildDraft()] });
-    await press('Settings', 'Delete all data');
+    await pressControls('Settings', 'Delete all data');
     await enterText('Type DELETE to confirm', 'DELETE');
     await pressAndExpectFailure(app, 'Delete everything');
   }
@@ -80,7 +80,7 @@ describe('a failed Delete all data', () => {
 
   it('leaves no error in the reopened dialog', async () => {
     await failDeleteAll();
-    await press('Cancel', 'Delete all data');
+    await pressControls('Cancel', 'Delete all data');
     expect(screen.queryByText(WRITE_ERROR_MESSAGE)).not.toBeOnTheScreen();
   });
 });

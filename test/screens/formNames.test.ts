@@ -3,7 +3,7 @@ import { LOCATIONS } from '../../src/constants/labels';
 import { buildDraft, buildTreatmentUse } from '../support/builders';
 import { launchApp, prepareApp } from '../support/launchApp';
 import { getField, getTextContent, LOG_ROW } from '../support/screenQueries';
-import { enterText, press } from '../support/userActions';
+import { enterText, pressControls } from '../support/userActions';
 
 const LOCATION_COUNT = Object.keys(LOCATIONS).length;
 
@@ -23,13 +23,13 @@ const getSelectedLabels = () =>
 async function openQuickLog(...triggerLists: string[][]) {
   const attacks = triggerLists.map((triggers) => buildDraft({ triggers }));
   const app = await launchApp({ attacks });
-  await press('Log attack');
+  await pressControls('Log attack');
   return app;
 }
 
 async function addTrigger(text: string) {
   await enterText('Add trigger', text);
-  await press('+ Add');
+  await pressControls('+ Add');
 }
 
 describe('chips', () => {
@@ -41,7 +41,7 @@ describe('chips', () => {
   it('keep their order when selected', async () => {
     await openQuickLog(['Heat', 'Noise']);
     const labelsBefore = getTriggerLabels();
-    await press('Noise', 'Weather');
+    await pressControls('Noise', 'Weather');
     expect(getTriggerLabels()).toEqual(labelsBefore);
   });
 
@@ -54,13 +54,13 @@ describe('chips', () => {
   it('after the 12th appear on Show all', async () => {
     await openQuickLog(buildNames(14));
     expect(getTriggerLabels()).toEqual(buildNames(12));
-    await press('Show all');
+    await pressControls('Show all');
     expect(getTriggerLabels()).toEqual(buildNames(14));
   });
 
   it('after the 12th stay visible when selected', async () => {
     await openQuickLog(buildNames(14));
-    await press('Show all', 'N', 'Show fewer');
+    await pressControls('Show all', 'N', 'Show fewer');
     expect(getTriggerLabels()).toEqual([...buildNames(12), 'N']);
   });
 
@@ -73,7 +73,7 @@ describe('chips', () => {
   it('clear the typed text when selected', async () => {
     await openQuickLog(['Night shift']);
     await enterText('Add trigger', 'Nig');
-    await press('Night shift');
+    await pressControls('Night shift');
     expect(getField('Add trigger')).toHaveDisplayValue('');
   });
 });
@@ -92,7 +92,7 @@ describe('suggestions', () => {
 
   it('become items only if selected at the time of saving', async () => {
     const { store } = await openQuickLog();
-    await press('Weather', 'Alcohol', 'Alcohol', 'Save');
+    await pressControls('Weather', 'Alcohol', 'Alcohol', 'Save');
     expect(await store.listTriggers()).toMatchObject([{ name: 'Weather' }]);
   });
 
@@ -114,22 +114,22 @@ describe('a hidden item', () => {
 
   it('is neither a chip nor a suggestion', async () => {
     await launchWithStressHidden();
-    await press('Log attack');
+    await pressControls('Log attack');
     expect(getTriggerLabels()).toContain('Weather');
     expect(getTriggerLabels()).not.toContain('Stress');
   });
 
   it('is reused when typed, and stays hidden', async () => {
     const { store } = await launchWithStressHidden();
-    await press('Log attack');
+    await pressControls('Log attack');
     await addTrigger('stress');
-    await press('Save');
+    await pressControls('Save');
     expect(await store.listTriggers()).toMatchObject([{ hidden: true, useCount: 2 }]);
   });
 
   it('stays on its attack through an edit', async () => {
     const { readAttacks } = await launchWithStressHidden();
-    await press(LOG_ROW, 'Edit', 'Neck', 'Save');
+    await pressControls(LOG_ROW, 'Edit', 'Neck', 'Save');
     expect(await readAttacks()).toMatchObject([
       { locations: ['neck'], triggers: [{ name: 'Stress' }] },
     ]);
@@ -139,11 +139,11 @@ describe('a hidden item', () => {
 describe('"+ Add"', () => {
   it('saves the text that is left in each field', async () => {
     const { readAttacks } = await openQuickLog();
-    await press('More details');
+    await pressControls('More details');
     await enterText('Add trigger', ' Long  drive ');
     await enterText('Add symptom', 'Yawning');
     await enterText('Add treatment', 'Ginger tea');
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([
       {
         triggers: [{ name: 'Long drive' }],
@@ -155,7 +155,7 @@ describe('"+ Add"', () => {
 
   it('leaves an already selected name selected', async () => {
     await openQuickLog(['Übermüdung']);
-    await press('Übermüdung');
+    await pressControls('Übermüdung');
     await addTrigger(' übermüdung ');
     expect(getSelectedLabels()).toEqual(['Übermüdung']);
   });
@@ -169,7 +169,7 @@ describe('"+ Add"', () => {
   it('creates no item if the form is discarded', async () => {
     const { store } = await openQuickLog();
     await addTrigger('Long drive');
-    await press('Cancel', 'Discard');
+    await pressControls('Cancel', 'Discard');
     expect(await store.listTriggers()).toEqual([]);
   });
 });
@@ -185,7 +185,7 @@ describe('a new treatment use', () => {
 
   it('starts as Not sure, with no time and no dose', async () => {
     const { readAttacks } = await openQuickLog();
-    await press('More details', 'Ibuprofen', 'Save');
+    await pressControls('More details', 'Ibuprofen', 'Save');
     expect(await readAttacks()).toMatchObject([
       { treatments: [{ name: 'Ibuprofen', dose: null, takenAt: null, helped: 'unknown' }] },
     ]);
@@ -193,13 +193,13 @@ describe('a new treatment use', () => {
 
   it('copies only the dose from the previous use', async () => {
     const { store } = await launchApp({ attacks });
-    await press('Log attack', 'More details', 'Sumatriptan', 'Save');
+    await pressControls('Log attack', 'More details', 'Sumatriptan', 'Save');
     expect(await store.getOngoing()).toMatchObject({ treatments: [expectedUse] });
   });
 
   it('is added by Another dose, with its own rating', async () => {
     const { readAttacks } = await launchApp({ attacks });
-    await press(LOG_ROW, 'Edit', 'Another dose', 'Save');
+    await pressControls(LOG_ROW, 'Edit', 'Another dose', 'Save');
     expect(await readAttacks()).toMatchObject([{ treatments: [previousUse, expectedUse] }]);
   });
 });

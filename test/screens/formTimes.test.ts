@@ -4,11 +4,11 @@ import { buildDraft, buildTreatmentUse } from '../support/builders';
 import { launchApp, NOW } from '../support/launchApp';
 import { getButton, getField, LOG_ROW, queryHeading } from '../support/screenQueries';
 import { advanceTime } from '../support/systemEvents';
-import { pickDateTime, press, pressElement } from '../support/userActions';
+import { pickDateTime, pressControls, pressElement } from '../support/userActions';
 
 async function openQuickLog(start?: string) {
   const app = await launchApp();
-  await press('Log attack');
+  await pressControls('Log attack');
   if (start) await pickDateTime('Start', start);
   return app;
 }
@@ -17,25 +17,25 @@ describe('the End field of Quick log', () => {
   it('appears once the start is moved back', async () => {
     await openQuickLog();
     expect(queryHeading('End')).not.toBeOnTheScreen();
-    await press('30 min ago');
+    await pressControls('30 min ago');
     expect(getButton('End')).toHaveAccessibilityValue({ text: 'Add end' });
   });
 
   it('defaults to now for a start less than a day ago', async () => {
     await openQuickLog('2026-03-14 12:01');
-    await press('End');
+    await pressControls('End');
     expect(getButton('End')).toHaveAccessibilityValue({ text: 'Today · 12:00' });
   });
 
   it('defaults to 4 hours after a start that is a day ago', async () => {
     await openQuickLog('2026-03-14 12:00');
-    await press('End');
+    await pressControls('End');
     expect(getButton('End')).toHaveAccessibilityValue({ text: 'Yesterday · 16:00' });
   });
 
   it('gives a whole-minute duration when the form was opened mid-minute', async () => {
     await launchApp({ now: NOW + 44_000 });
-    await press('Log attack', 'More details');
+    await pressControls('Log attack', 'More details');
     await pickDateTime('End', '2026-03-15 13:30');
     expect(screen.getByText('Duration 1:30')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe('the "saved as ongoing" notice', () => {
     const { readAttacks } = await openQuickLog('2026-03-14 23:59');
     // The empty End field, which comes first, has the same text.
     await pressElement(screen.getAllByText('Add end').at(-1)!);
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([{ endAt: NOW }]);
   });
 });
@@ -64,7 +64,7 @@ describe('the "saved as ongoing" notice', () => {
 describe('Save as ongoing with an end entered', () => {
   async function pressSaveAsOngoing() {
     const app = await openQuickLog();
-    await press('1 h ago', 'Just ended', 'Save as ongoing');
+    await pressControls('1 h ago', 'Just ended', 'Save as ongoing');
     return app;
   }
 
@@ -76,13 +76,13 @@ describe('Save as ongoing with an end entered', () => {
 
   it('drops the end when confirmed', async () => {
     const { readAttacks } = await pressSaveAsOngoing();
-    await press('Drop and save');
+    await pressControls('Drop and save');
     expect(await readAttacks()).toMatchObject([{ startAt: NOW - HOUR, endAt: null }]);
   });
 
   it('keeps the end when cancelled', async () => {
     await pressSaveAsOngoing();
-    await press('Cancel');
+    await pressControls('Cancel');
     expect(getButton('End')).toHaveAccessibilityValue({ text: 'Today · 12:00' });
   });
 });
@@ -92,16 +92,16 @@ describe('the edit form', () => {
 
   it("opens an empty Time taken at the attack's start", async () => {
     await launchApp({ attacks: [buildDraft({ treatments: [buildTreatmentUse('Sleep')] })] });
-    await press(LOG_ROW, 'Edit', 'Time taken');
+    await pressControls(LOG_ROW, 'Edit', 'Time taken');
     expect(getField('Time taken editor')).toHaveProp('value', startAt);
   });
 
   it('keeps the instants of unchanged times', async () => {
     const treatments = [buildTreatmentUse('Sleep', { takenAt: startAt + HOUR })];
     const { readAttacks } = await launchApp({ attacks: [buildDraft({ treatments })] });
-    await press(LOG_ROW, 'Edit', 'Neck', 'End');
+    await pressControls(LOG_ROW, 'Edit', 'Neck', 'End');
     await advanceTime(10 * MINUTE);
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([
       { startAt, endAt, treatments, locations: ['neck'] },
     ]);
@@ -109,16 +109,16 @@ describe('the edit form', () => {
 
   it('makes the attack ongoing when the end is cleared', async () => {
     const { readAttacks } = await launchApp({ attacks: [buildDraft()] });
-    await press(LOG_ROW, 'Edit', 'Not over yet', 'Save');
+    await pressControls(LOG_ROW, 'Edit', 'Not over yet', 'Save');
     expect(await readAttacks()).toMatchObject([{ endAt: null }]);
   });
 
   it('closes without confirmation once a changed time is restored', async () => {
     await launchApp({ attacks: [buildDraft()] });
-    await press(LOG_ROW, 'Edit');
+    await pressControls(LOG_ROW, 'Edit');
     await pickDateTime('Start', '2026-03-10 07:00');
     await pickDateTime('Start', '2026-03-10 08:00:44');
-    await press('Cancel');
+    await pressControls('Cancel');
     expect(queryHeading('Attack')).toBeOnTheScreen();
   });
 });

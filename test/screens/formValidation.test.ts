@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { buildDraft, buildTreatmentUse, parseInstant } from '../support/builders';
 import { buildOngoingDraft, launchApp } from '../support/launchApp';
 import { getButton, getField, getViewText, queryHeading } from '../support/screenQueries';
-import { enterText, pickDateTime, press } from '../support/userActions';
+import { enterText, pickDateTime, pressControls } from '../support/userActions';
 
 /** Runs from 08:00 to 10:00 on 10 March 2026. */
 const EDITED_ATTACK = buildDraft({ severity: 2, treatments: [buildTreatmentUse('Sleep')] });
@@ -12,16 +12,16 @@ async function openEditForm(
   otherAttack = buildDraft({ startAt: parseInstant('2026-03-10 14:00') }),
 ) {
   const { store } = await launchApp({ attacks: [EDITED_ATTACK, otherAttack] });
-  await press(/^Severity 2, /, 'Edit');
+  await pressControls(/^Severity 2, /, 'Edit');
   return { saveAttack: jest.spyOn(store, 'saveAttack') };
 }
 
 describe('an error blocks the save', () => {
   it('for a start more than 5 minutes ahead', async () => {
     const { readAttacks } = await launchApp();
-    await press('Log attack');
+    await pressControls('Log attack');
     await pickDateTime('Start', '2026-03-15 12:06');
-    await press('Save');
+    await pressControls('Save');
     expect(screen.getByText(/more than 5 minutes in the future/)).toBeOnTheScreen();
     expect(await readAttacks()).toEqual([]);
   });
@@ -29,14 +29,14 @@ describe('an error blocks the save', () => {
   it('for an end equal to the start', async () => {
     const { saveAttack } = await openEditForm();
     await pickDateTime('End', '2026-03-10 08:00');
-    await press('Save');
+    await pressControls('Save');
     expect(screen.getByText('The end must be after the start.')).toBeOnTheScreen();
     expect(saveAttack).not.toHaveBeenCalled();
   });
 
   it('for a second ongoing attack', async () => {
     const { saveAttack } = await openEditForm(buildOngoingDraft());
-    await press('Not over yet', 'Save');
+    await pressControls('Not over yet', 'Save');
     expect(screen.getByText(/Another attack is already ongoing/)).toBeOnTheScreen();
     expect(saveAttack).not.toHaveBeenCalled();
   });
@@ -49,7 +49,7 @@ describe('an error blocks the save', () => {
     const { saveAttack } = await openEditForm();
     const text = '🌙'.repeat(length);
     await enterText(label, text);
-    await press('Save');
+    await pressControls('Save');
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(getField(label)).toHaveDisplayValue(text);
     expect(saveAttack).not.toHaveBeenCalled();
@@ -59,9 +59,9 @@ describe('an error blocks the save', () => {
 describe('with an invalid start, the form', () => {
   beforeEach(async () => {
     await launchApp();
-    await press('Log attack');
+    await pressControls('Log attack');
     await pickDateTime('Start', '2026-03-15 12:06');
-    await press('Save');
+    await pressControls('Save');
   });
 
   it('does not correct the time', () => {
@@ -74,7 +74,7 @@ describe('with an invalid start, the form', () => {
 
   it('saves once the start is exactly 5 minutes ahead', async () => {
     await pickDateTime('Start', '2026-03-15 12:05');
-    await press('Save');
+    await pressControls('Save');
     expect(screen.getByText('Attack saved')).toBeOnTheScreen();
   });
 });
@@ -96,7 +96,7 @@ describe.each([
   it('does not block the save', async () => {
     await openEditForm();
     await pickDateTime(label, timePastLimit);
-    await press('Save');
+    await pressControls('Save');
     expect(screen.getByText('Attack saved')).toBeOnTheScreen();
   });
 });
@@ -111,7 +111,7 @@ it('scrolls to the topmost error when Save is blocked', async () => {
   await openEditForm();
   await enterText('Notes', 'x'.repeat(2001));
   await pickDateTime('End', '2026-03-10 07:00');
-  await press('Save');
+  await pressControls('Save');
 
   const [{ y }] = (ScrollView.prototype.scrollTo as jest.Mock).mock.lastCall;
   expect(y).toBeGreaterThan(0);
@@ -120,22 +120,22 @@ it('scrolls to the topmost error when Save is blocked', async () => {
 
 it('keeps More details expanded while it contains an error', async () => {
   await launchApp();
-  await press('Log attack', 'More details');
+  await pressControls('Log attack', 'More details');
   await enterText('Add symptom', 'x'.repeat(41));
-  await press('More details');
+  await pressControls('More details');
   expect(screen.getByText(/^Too long/)).toBeOnTheScreen();
 });
 
 it('counts text left in "+ Add" as an unsaved change', async () => {
   await launchApp();
-  await press('Log attack');
+  await pressControls('Log attack');
   await enterText('Add trigger', 'Long drive');
-  await press('Cancel');
+  await pressControls('Cancel');
   expect(queryHeading('Discard changes?')).toBeOnTheScreen();
 });
 
 it('omits the saved-as-ongoing notice while another attack is ongoing', async () => {
   await openEditForm(buildOngoingDraft());
-  await press('Not over yet');
+  await pressControls('Not over yet');
   expect(screen.queryByText(/^Will be saved as ongoing/)).not.toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDraft, parseInstant } from '../support/builders';
 import { buildOngoingDraft, launchApp } from '../support/launchApp';
 import { LOG_ROW } from '../support/screenQueries';
-import { enterText, press } from '../support/userActions';
+import { enterText, pressControls } from '../support/userActions';
 
 /** Returns the severity of each row in order, the pinned attack first. */
 const getRowSeverities = () =>
@@ -29,7 +29,7 @@ it('omits the year from a row, because its month header shows it', async () => {
 
 it("dates only those times in the detail that are not on the start's day", async () => {
   await launchApp({ attacks: [buildDraft({ startAt: parseInstant('2026-03-10 23:00') })] });
-  await press(LOG_ROW);
+  await pressControls(LOG_ROW);
   expect(screen.getByLabelText('Started, 23:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ended, 11 Mar, 01:00')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ describe('a trigger filter', () => {
 
   async function filterByTrigger(name: string) {
     await launchApp({ attacks });
-    await press('Patterns', new RegExp(`^${name}: `));
+    await pressControls('Patterns', new RegExp(`^${name}: `));
     expect(screen.getByText(`${name} · March 2026`)).toBeOnTheScreen();
   }
 
@@ -61,20 +61,20 @@ describe('a trigger filter', () => {
 
   it('is cleared by one press', async () => {
     await filterByTrigger('Wine');
-    await press('Clear filter');
+    await pressControls('Clear filter');
     expect(getRowSeverities()).toEqual([ONGOING, 3, 2, 1]);
   });
 
   it('is cleared by saving a new attack', async () => {
     await filterByTrigger('Wine');
-    await press('Log attack', 'End and continue', 'Save');
+    await pressControls('Log attack', 'End and continue', 'Save');
     expect(queryClearFilter()).not.toBeOnTheScreen();
     expect(getRowSeverities()).toEqual([5, ONGOING, 3, 2, 1]);
   });
 
   it('is kept after editing an attack', async () => {
     await filterByTrigger('Wine');
-    await press(/^Severity 2, /, 'Edit', 'Neck', 'Save', 'Back');
+    await pressControls(/^Severity 2, /, 'Edit', 'Neck', 'Save', 'Back');
     expect(queryClearFilter()).toBeOnTheScreen();
   });
 
@@ -83,16 +83,16 @@ describe('a trigger filter', () => {
     { change: 'merged into another', path: ['Merge', /^Noise/, 'Merge'] },
   ])('is cleared when its trigger is $change', async ({ path }) => {
     await filterByTrigger('Wine');
-    await press('Settings', 'Manage lists', /^Wine/, ...path, 'Back', 'Log');
+    await pressControls('Settings', 'Manage lists', /^Wine/, ...path, 'Back', 'Log');
     expect(queryClearFilter()).not.toBeOnTheScreen();
     expect(getRowSeverities()).toEqual([ONGOING, 3, 2, 1]);
   });
 
   it('shows the new name when its trigger is renamed', async () => {
     await filterByTrigger('Wine');
-    await press('Settings', 'Manage lists', /^Wine/, 'Rename');
+    await pressControls('Settings', 'Manage lists', /^Wine/, 'Rename');
     await enterText('Name', 'Merlot');
-    await press('Save', 'Back', 'Log');
+    await pressControls('Save', 'Back', 'Log');
     expect(screen.getByText('Merlot · March 2026')).toBeOnTheScreen();
   });
 });

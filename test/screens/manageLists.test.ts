@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { buildDraft, buildTreatmentUse } from '../support/builders';
 import { launchApp } from '../support/launchApp';
 import { queryHeading } from '../support/screenQueries';
-import { enterText, press } from '../support/userActions';
+import { enterText, pressControls } from '../support/userActions';
 
 describe('renaming an item', () => {
   async function renameRedWine(newName: string) {
     const app = await launchApp({ attacks: [buildDraft({ triggers: ['Red wine', 'Wine'] })] });
-    await press('Settings', 'Manage lists', /^Red wine/, 'Rename');
+    await pressControls('Settings', 'Manage lists', /^Red wine/, 'Rename');
     await enterText('Name', newName);
-    await press('Save');
+    await pressControls('Save');
     return app;
   }
 
@@ -35,16 +35,16 @@ describe('the confirmation of a treatment merge', () => {
     const names = ['Sumatriptan', 'Ibuprofen', 'Blue pill'];
     const treatments = names.map((name) => buildTreatmentUse(name));
     await launchApp({ attacks: [buildDraft({ treatments })] });
-    await press('Settings', 'Manage lists', 'Treatments');
+    await pressControls('Settings', 'Manage lists', 'Treatments');
   });
 
   it('names the type that stays when the types differ', async () => {
-    await press(/^Ibuprofen/, 'Merge', /^Sumatriptan/);
+    await pressControls(/^Ibuprofen/, 'Merge', /^Sumatriptan/);
     expect(screen.getByText(/The type stays Triptan/)).toBeOnTheScreen();
   });
 
   it('names the type that an untyped target inherits', async () => {
-    await press(/^Sumatriptan/, 'Merge', /^Blue pill/);
+    await pressControls(/^Sumatriptan/, 'Merge', /^Blue pill/);
     expect(screen.getByText(/Blue pill takes the type Triptan/)).toBeOnTheScreen();
   });
 });

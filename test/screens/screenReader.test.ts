@@ -4,7 +4,12 @@ import { deferCalls } from '../support/asyncUpdates';
 import { buildDraft } from '../support/builders';
 import { launchApp, type TestApp } from '../support/launchApp';
 import { getButton, getViewText, LOG_ROW, queryHeading } from '../support/screenQueries';
-import { enterText, performAccessibilityAction, pickDateTime, press } from '../support/userActions';
+import {
+  enterText,
+  performAccessibilityAction,
+  pickDateTime,
+  pressControls,
+} from '../support/userActions';
 import { WRITE_ERROR_MESSAGE } from '../support/writeFailures';
 
 const getAnnouncements = () =>
@@ -16,18 +21,18 @@ it.each([
   { path: ['Patterns', 'Previous month'], expected: 'February 2026' },
 ])('announces "$expected"', async ({ path, expected }) => {
   await launchApp();
-  await press(...path);
+  await pressControls(...path);
   expect(getAnnouncements()).toEqual([expected]);
 });
 
 it('announces a failed save again when a pending retry fails', async () => {
   const { store } = await launchApp();
   store.failNextWrite();
-  await press('Log attack', 'Save');
+  await pressControls('Log attack', 'Save');
 
   const retry = deferCalls(store, 'saveAttack');
   store.failNextWrite();
-  await press('Save');
+  await pressControls('Save');
   await retry.resume();
   expect(getAnnouncements()).toEqual([WRITE_ERROR_MESSAGE, WRITE_ERROR_MESSAGE]);
 });
@@ -37,7 +42,7 @@ describe('a validation error', () => {
 
   beforeEach(async () => {
     await launchApp({ attacks: [buildDraft()] });
-    await press(LOG_ROW, 'Edit');
+    await pressControls(LOG_ROW, 'Edit');
     await pickDateTime('End', '2026-03-10 07:00');
   });
 
@@ -47,7 +52,7 @@ describe('a validation error', () => {
   });
 
   it('is announced again when it blocks a save', async () => {
-    await press('Save');
+    await pressControls('Save');
     expect(getAnnouncements()).toEqual([END_ERROR, END_ERROR]);
   });
 });
@@ -61,23 +66,23 @@ describe('focus', () => {
 
   it('moves to the title of a dialog', async () => {
     const app = await launchApp({ attacks: [buildDraft()] });
-    await press(LOG_ROW, 'Delete');
+    await pressControls(LOG_ROW, 'Delete');
     expect(getFocusedText(app)).toBe('Delete this attack?');
   });
 
   it('moves to the new title when a sheet changes step', async () => {
     const app = await launchApp({ attacks: [buildDraft({ triggers: ['Wine'] })] });
-    await press('Settings', 'Manage lists', /^Wine/);
+    await pressControls('Settings', 'Manage lists', /^Wine/);
     app.device.focus.mockClear();
-    await press('Delete');
+    await pressControls('Delete');
     expect(getFocusedText(app)).toBe('Delete Wine?');
   });
 
   it('is not taken from the auto-focused Rename field', async () => {
     const { device } = await launchApp({ attacks: [buildDraft({ triggers: ['Wine'] })] });
-    await press('Settings', 'Manage lists', /^Wine/);
+    await pressControls('Settings', 'Manage lists', /^Wine/);
     device.focus.mockClear();
-    await press('Rename');
+    await pressControls('Rename');
     expect(device.focus).not.toHaveBeenCalled();
   });
 });
@@ -95,7 +100,7 @@ describe('a Log row', () => {
     await performAccessibilityAction(getButton(/^Severity 8/), 'delete');
     expect(queryHeading('Delete this attack?')).toBeOnTheScreen();
 
-    await press('Delete');
+    await pressControls('Delete');
     expect(await readAttacks()).toMatchObject([{ severity: 5 }]);
   });
 });

@@ -3,7 +3,7 @@ import type { AttackDraft } from '../../src/types/journal';
 import { deferCalls } from '../support/asyncUpdates';
 import { buildOngoingDraft, launchApp, NOW, prepareApp } from '../support/launchApp';
 import { getButton, getChip, queryDialogs, queryHeading } from '../support/screenQueries';
-import { press } from '../support/userActions';
+import { pressControls } from '../support/userActions';
 
 async function launchWithPendingOpen(attacks: AttackDraft[] = []) {
   const app = await prepareApp({ attacks });
@@ -21,7 +21,7 @@ it('shows the empty state only after the journal has opened', async () => {
 
 it('confirms a save made before the journal opens only after it is stored', async () => {
   const { finishOpening, readAttacks } = await launchWithPendingOpen();
-  await press('Log attack', 'Neck', 'Save');
+  await pressControls('Log attack', 'Neck', 'Save');
   expect(screen.queryByText('Attack saved')).not.toBeOnTheScreen();
 
   await finishOpening();
@@ -32,14 +32,14 @@ it('confirms a save made before the journal opens only after it is stored', asyn
 describe('when an ongoing attack is loaded after Quick log has opened', () => {
   async function openQuickLogBeforeLoad(...chipNames: string[]) {
     const app = await launchWithPendingOpen([buildOngoingDraft()]);
-    await press('Log attack', ...chipNames);
+    await pressControls('Log attack', ...chipNames);
     await app.finishOpening();
     return app;
   }
 
   it('End and continue keeps the draft', async () => {
     const { readAttacks } = await openQuickLogBeforeLoad('Neck');
-    await press('End and continue', 'Save');
+    await pressControls('End and continue', 'Save');
     expect(await readAttacks()).toMatchObject([
       { endAt: null, locations: ['neck'] },
       { endAt: NOW },
@@ -49,21 +49,21 @@ describe('when an ongoing attack is loaded after Quick log has opened', () => {
   it('Cancel returns to the Log if the form is unchanged', async () => {
     await openQuickLogBeforeLoad();
     expect(queryHeading('End the ongoing attack first?')).toBeOnTheScreen();
-    await press('Cancel');
+    await pressControls('Cancel');
     expect(getButton('End now')).toBeOnTheScreen();
   });
 
   // iOS cannot present a modal while another is presented or being dismissed.
   it('Cancel returns to a changed form without opening a second dialog', async () => {
     await openQuickLogBeforeLoad('Neck');
-    await press('Cancel');
+    await pressControls('Cancel');
     expect(queryDialogs().length).toBe(0);
     expect(getChip('Neck')).toBeChecked();
   });
 
   it('Save after Cancel does not store a second ongoing attack', async () => {
     const { readAttacks } = await openQuickLogBeforeLoad('Neck');
-    await press('Cancel', 'Save');
+    await pressControls('Cancel', 'Save');
     expect(screen.getByText(/Another attack is already ongoing/)).toBeOnTheScreen();
     expect(await readAttacks()).toHaveLength(1);
   });
@@ -73,7 +73,7 @@ it('keeps the ongoing card until the Ended card can replace it', async () => {
   const { store } = await launchApp({ attacks: [buildOngoingDraft()] });
   const endedRead = deferCalls(store, 'getJustEnded');
   const pageRead = deferCalls(store, 'pageAttacks');
-  await press('End now');
+  await pressControls('End now');
   expect(screen.getByText('Ongoing')).toBeOnTheScreen();
 
   await endedRead.resume();

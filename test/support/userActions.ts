@@ -11,7 +11,7 @@ export function pressElement(element: TestElement): Promise<void> {
 }
 
 /** Presses the controls named `names` in order, flushing updates after each. */
-export async function press(...names: AccessibleName[]): Promise<void> {
+export async function pressControls(...names: AccessibleName[]): Promise<void> {
   for (const name of names) await pressElement(getControl(name));
 }
 
@@ -22,7 +22,7 @@ export function enterText(label: string, text: string): Promise<void> {
 
 /** Sets the date-time field labelled `label` through `FakeDateTimeEditor`. */
 export async function pickDateTime(label: string, dateTime: string): Promise<void> {
-  await press(label);
+  await pressControls(label);
   const editor = getField(`${label} editor`);
   await runAndFlush(() => fireEvent(editor, 'change', parseInstant(dateTime)));
   await runAndFlush(() => fireEvent(editor, 'done'));

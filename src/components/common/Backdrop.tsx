@@ -1,5 +1,6 @@
 import { useId, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { isStrayTap } from '../../state/taps';
 
 interface BackdropProps {
@@ -13,7 +14,8 @@ export function Backdrop({ onPress }: BackdropProps): ReactElement {
   function handleRelease(event: GestureResponderEvent): void {
     if (isStrayTap(event, controlId, true)) return;
     // With the keyboard open, closing the dialog would discard the text being typed.
-    if (Keyboard.isVisible()) Keyboard.dismiss();
+    // React Native's Keyboard module does not observe a Modal's window on Android.
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
     else onPress();
   }
 

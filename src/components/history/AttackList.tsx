@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SPACE } from '../../constants/tokens';
 import { useOngoing } from '../../hooks/useAttacks';
@@ -72,6 +72,12 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
     swipedRow.current = row;
   }
 
+  function handleScrollStart(): void {
+    setSwipedRow(null);
+    // On Android the keyboard covers the last rows, because the window does not resize.
+    Keyboard.dismiss();
+  }
+
   // The pinned attack is a row too only where rows are counted: under a filter or a search.
   const rows = view?.kind === 'all' ? attacks.filter(({ endAt }) => endAt !== null) : attacks;
   const handleCloseDialog = (): void => setToDelete(null);
@@ -102,7 +108,7 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
         ListEmptyComponent={
           view && attacks.length === 0 ? <EmptyState {...EMPTY_STATES[view.kind]} /> : null
         }
-        onScrollBeginDrag={() => setSwipedRow(null)}
+        onScrollBeginDrag={handleScrollStart}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         maxToRenderPerBatch={6}

@@ -27,7 +27,7 @@ export const SwipeableAttackRow = memo(function SwipeableAttackRow({
   const [isSwiped, setIsSwiped] = useState(false);
 
   function handleOpen(): void {
-    // A mouse swipe also fires a click.
+    // A press that ends a swipe or closes the swiped row must not open the attack.
     if (!isSwiped) onOpen(attack.id);
   }
 

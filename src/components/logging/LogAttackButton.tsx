@@ -12,7 +12,7 @@ interface LogAttackButtonProps {
 export function LogAttackButton({ onReady }: LogAttackButtonProps): ReactElement {
   const ongoing = useOngoing();
   const [isAsking, setIsAsking] = useState(false);
-  // Quick log then has its trigger chips in its first frame.
+  // The first Quick log after launch then renders its trigger chips without waiting for a read.
   usePrefetchItems('trigger');
 
   function handleEnded(): void {

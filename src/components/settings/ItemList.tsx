@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { findItems } from '../../domain/findItems';
 import { compareNames } from '../../domain/names';
@@ -57,6 +57,7 @@ export function ItemList({ kind }: ItemListProps): ReactNode {
           </Card>
         )}
         ListEmptyComponent={emptyState}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets

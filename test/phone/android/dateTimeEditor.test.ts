@@ -6,7 +6,7 @@ import { runAndFlush } from '../../support/asyncUpdates';
 import { parseInstant } from '../../support/builders';
 import { launchApp, NOW } from '../../support/launchApp';
 import { getButton } from '../../support/screenQueries';
-import { press } from '../../support/userActions';
+import { pressControls } from '../../support/userActions';
 
 interface PickerModule {
   open: jest.Mock;
@@ -34,7 +34,7 @@ const timeDialog = mockDialog(NativeModules.RNCTimePicker, 'timeSetAction');
 
 async function openEditor(label: 'Start' | 'End', clock?: Partial<ClockSettings>) {
   const app = await launchApp({ DateTimeEditor: AndroidDateTimeEditor, clock });
-  await press('Log attack', 'More details', label);
+  await pressControls('Log attack', 'More details', label);
   return app;
 }
 
@@ -52,7 +52,7 @@ describe('the date dialog', () => {
 
   it('is not reopened when the form re-renders', async () => {
     await openEditor('Start');
-    await press('30 min ago');
+    await pressControls('30 min ago');
     expect(dateDialog.open).toHaveBeenCalledTimes(1);
   });
 });
@@ -82,13 +82,13 @@ describe('confirming both dialogs', () => {
 
   it('sets the date and time that are saved', async () => {
     const { readAttacks } = await confirmBothDialogs();
-    await press('Save');
+    await pressControls('Save');
     expect(await readAttacks()).toMatchObject([{ startAt: parseInstant('2026-03-14 21:15') }]);
   });
 
   it('closes the editor, so that one press reopens it', async () => {
     await confirmBothDialogs();
-    await press('Start');
+    await pressControls('Start');
     expect(dateDialog.open).toHaveBeenCalledTimes(2);
   });
 });

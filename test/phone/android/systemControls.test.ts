@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Modal } from 'react-native';
 import { runAndFlush } from '../../support/asyncUpdates';
 import { launchApp } from '../../support/launchApp';
 import { getChip, getNativeView, queryHeading } from '../../support/screenQueries';
-import { press } from '../../support/userActions';
+import { pressControls } from '../../support/userActions';
 
 describe('the system Back button', () => {
   const pressSystemBack = () => runAndFlush(() => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -11,21 +11,21 @@ describe('the system Back button', () => {
   beforeEach(() => launchApp());
 
   it('closes an unchanged form', async () => {
-    await press('Log attack');
+    await pressControls('Log attack');
     await pressSystemBack();
     expect(queryHeading('Log')).toBeOnTheScreen();
   });
 
   it('asks before closing a changed form', async () => {
-    await press('Log attack', 'Neck');
+    await pressControls('Log attack', 'Neck');
     await pressSystemBack();
     expect(queryHeading('Discard changes?')).toBeOnTheScreen();
-    await press('Discard');
+    await pressControls('Discard');
     expect(queryHeading('Log')).toBeOnTheScreen();
   });
 
   it('closes the discard dialog without discarding', async () => {
-    await press('Log attack', 'Neck', 'Cancel');
+    await pressControls('Log attack', 'Neck', 'Cancel');
     // While a Modal is open, Android sends Back to its onRequestClose instead of BackHandler.
     await runAndFlush(() => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));
     expect(queryHeading('Discard changes?')).not.toBeOnTheScreen();
@@ -35,9 +35,9 @@ describe('the system Back button', () => {
 
 it('saves the rating selected in the Helped dropdown', async () => {
   const { readAttacks } = await launchApp();
-  await press('Log attack', 'More details', 'Ibuprofen');
+  await pressControls('Log attack', 'More details', 'Ibuprofen');
   const dropdown = getNativeView('RNCAndroidDropdownPicker');
   await runAndFlush(() => fireEvent(dropdown, 'select', { nativeEvent: { position: 1 } }));
-  await press('Save');
+  await pressControls('Save');
   expect(await readAttacks()).toMatchObject([{ treatments: [{ helped: 'partly' }] }]);
 });

@@ -5,7 +5,7 @@ import { runAndFlush } from '../../support/asyncUpdates';
 import { buildDraft, buildTreatmentUse, parseInstant } from '../../support/builders';
 import { launchApp, type TestApp } from '../../support/launchApp';
 import { getButton, getNativeView, LOG_ROW, queryNativeViews } from '../../support/screenQueries';
-import { press } from '../../support/userActions';
+import { pressControls } from '../../support/userActions';
 
 const ATTACK = buildDraft({ treatments: [buildTreatmentUse('Sleep')] });
 
@@ -25,19 +25,19 @@ describe('the date-time editor', () => {
   }
 
   it("opens in datetime mode at the field's value", async () => {
-    await press(LOG_ROW, 'Edit', 'Start');
+    await pressControls(LOG_ROW, 'Edit', 'Start');
     expect(getPicker()).toHaveProp('mode', 'datetime');
     expect(getPicker()).toHaveProp('date', ATTACK.startAt);
   });
 
   it('has no minimum or maximum date', async () => {
-    await press(LOG_ROW, 'Edit', 'End');
+    await pressControls(LOG_ROW, 'Edit', 'End');
     expect(getPicker().props.minimumDate).toBeUndefined();
     expect(getPicker().props.maximumDate).toBeUndefined();
   });
 
   it('updates the field after each change', async () => {
-    await press(LOG_ROW, 'Edit', 'Start');
+    await pressControls(LOG_ROW, 'Edit', 'Start');
     await selectDateTime('2026-03-09 08:00');
     expect(getButton('Start')).toHaveAccessibilityValue({ text: 'Mon 9 Mar · 08:00' });
     await selectDateTime('2026-03-09 21:00');
@@ -45,9 +45,9 @@ describe('the date-time editor', () => {
   });
 
   it('saves the selected minute without being closed first', async () => {
-    await press(LOG_ROW, 'Edit', 'Start');
+    await pressControls(LOG_ROW, 'Edit', 'Start');
     await selectDateTime('2026-03-09 21:15:44');
-    await press('Save');
+    await pressControls('Save');
     expect(await app.readAttacks()).toMatchObject([{ startAt: parseInstant('2026-03-09 21:15') }]);
   });
 
@@ -55,9 +55,9 @@ describe('the date-time editor', () => {
     ['its field is pressed again', 'End'],
     ['its value is cleared', 'Not over yet'],
   ])('closes when %s', async (_, controlName) => {
-    await press(LOG_ROW, 'Edit', 'End');
+    await pressControls(LOG_ROW, 'Edit', 'End');
     expect(countPickers()).toBe(1);
-    await press(controlName);
+    await pressControls(controlName);
     expect(countPickers()).toBe(0);
   });
 
@@ -65,7 +65,7 @@ describe('the date-time editor', () => {
     ['Dim', THEMES.dim],
     ['Light', THEMES.light],
   ])('follows the %s theme', async (name, theme) => {
-    await press('Settings', name, 'Log', LOG_ROW, 'Edit', 'Start');
+    await pressControls('Settings', name, 'Log', LOG_ROW, 'Edit', 'Start');
     expect(getPicker()).toHaveProp('themeVariant', theme.scheme);
     expect(getPicker()).toHaveProp('textColor', theme.colors.text);
   });
@@ -74,12 +74,12 @@ describe('the date-time editor', () => {
 describe('the Helped picker', () => {
   const getPicker = () => getNativeView('RNCPicker');
 
-  beforeEach(() => press(LOG_ROW, 'Edit', 'Helped: Not sure'));
+  beforeEach(() => pressControls(LOG_ROW, 'Edit', 'Helped: Not sure'));
 
   it('saves the selected rating', async () => {
     const nativeEvent = { newValue: 'partly', newIndex: 1 };
     await runAndFlush(() => fireEvent(getPicker(), 'change', { nativeEvent }));
-    await press('Save');
+    await pressControls('Save');
     expect(await app.readAttacks()).toMatchObject([{ treatments: [{ helped: 'partly' }] }]);
   });
 
