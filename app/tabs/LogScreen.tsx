@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { FlatList } from 'react-native';
 import { ScreenFrame } from '../../src/components/common/Screen';
 import { AttackList } from '../../src/components/history/AttackList';
 import { LogControls, LogHeaderActions } from '../../src/components/history/LogControls';
 import type { TabProps } from '../routes';
 
 export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
+
   return (
     <ScreenFrame title="Log" actions={<LogHeaderActions />}>
       <LogControls onLogAttack={() => navigation.navigate('QuickLog')} />
-      <AttackList onOpen={(id) => navigation.navigate('AttackDetail', { id })} />
+      <AttackList listRef={listRef} onOpen={(id) => navigation.navigate('AttackDetail', { id })} />
     </ScreenFrame>
   );
 }

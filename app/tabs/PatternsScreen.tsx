@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { Screen } from '../../src/components/common/Screen';
 import { TextButton } from '../../src/components/common/TextButton';
 import { MonthPatterns } from '../../src/components/patterns/MonthPatterns';
@@ -9,6 +11,8 @@ import type { TabProps } from '../routes';
 
 export function PatternsScreen({ navigation }: TabProps<'Patterns'>): ReactElement {
   const report = useMonthReport();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   function handleFilter(filter: LogFilter): void {
     showInLog(filter);
@@ -18,6 +22,7 @@ export function PatternsScreen({ navigation }: TabProps<'Patterns'>): ReactEleme
   return (
     <Screen
       title="Patterns"
+      scrollRef={scrollRef}
       actions={
         <TextButton
           label="Visit summary"

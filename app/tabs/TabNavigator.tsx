@@ -24,7 +24,12 @@ export function TabNavigator(): ReactElement {
         <TabBar
           tabs={TABS}
           activeIndex={state.index}
-          onSelect={(name) => navigation.navigate(name)}
+          onSelect={(name) => {
+            // useScrollToTop subscribes to tabPress.
+            const target = state.routes.find((route) => route.name === name)?.key;
+            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+            navigation.navigate(name);
+          }}
         />
       )}
     >

@@ -1,4 +1,4 @@
-import type { AttackTimes, Instant, Period } from '../types/journal';
+import type { Attack, AttackTimes, Instant, Period } from '../types/journal';
 import { DAY, floorToMinute, HOUR, MINUTE } from '../utils/time';
 
 /** An attack this long was more likely forgotten than still going on. */
@@ -21,6 +21,14 @@ export function endAsOf(startAt: Instant, now: Instant): Instant {
 /** The end to offer when the person adds one. */
 export function suggestEnd(startAt: Instant, now: Instant): Instant {
   return now - startAt < LIKELY_FORGOTTEN_AFTER ? endAsOf(startAt, now) : startAt + USUAL_DURATION;
+}
+
+/** Returns `suggestEnd`, or the latest `takenAt` of `attack` up to `now` if that is later. */
+export function suggestEndAfterUses(attack: Attack, now: Instant): Instant {
+  const pastUseTimes = attack.treatments
+    .flatMap((use) => use.takenAt ?? [])
+    .filter((takenAt) => takenAt <= now);
+  return Math.max(suggestEnd(attack.startAt, now), ...pastUseTimes);
 }
 
 /** The time that an attack takes up. An ongoing one includes the current minute. */

@@ -53,6 +53,19 @@ export function countRecentUses(attacks: readonly Attack[], now: Instant): Map<s
   return tally(recent.map((use) => use.treatmentId));
 }
 
+/**
+ * Counts, by treatment id, the uses that `countRecentUses` omits but that could be recent: they have
+ * no `takenAt`, and their attack started over 24 hours before `now` and ran into those 24 hours.
+ */
+export function countUntimedUses(attacks: readonly Attack[], now: Instant): Map<string, number> {
+  const windowStart = now - DAY;
+  const untimedUses = attacks
+    .filter(({ startAt, endAt }) => startAt <= windowStart && (endAt ?? now) > windowStart)
+    .flatMap((attack) => attack.treatments)
+    .filter((use) => use.takenAt === null);
+  return tally(untimedUses.map((use) => use.treatmentId));
+}
+
 export function totalTreatments(attack: Attack): TreatmentTotal[] {
   return Array.from(groupBy(attack.treatments, (use) => use.treatmentId).values(), (uses) => {
     const [{ treatmentId, name, dose }] = uses;

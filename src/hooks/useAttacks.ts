@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { countRecentUses } from '../domain/doses';
+import { countRecentUses, countUntimedUses } from '../domain/doses';
 import type { Attack, Period } from '../types/journal';
 import { DAY, dayOf } from '../utils/time';
 import { useNow } from './useNow';
@@ -29,9 +29,20 @@ export function useAttacksAround(
   });
 }
 
-/** Uses in the past 24 hours across attacks, by treatment id. */
-export function useRecentUses(): Map<string, number> | undefined {
+/** Both maps are keyed by treatment id. */
+interface RecentUseCounts {
+  recentCounts: Map<string, number>;
+  untimedCounts: Map<string, number>;
+}
+
+/** Returns the use counts of the past 24 hours, across attacks. */
+export function useRecentUses(): RecentUseCounts | undefined {
   const now = useNow();
   const attacks = useAttacksAround({ from: now - DAY, to: now });
-  return attacks && countRecentUses(attacks, now);
+  return (
+    attacks && {
+      recentCounts: countRecentUses(attacks, now),
+      untimedCounts: countUntimedUses(attacks, now),
+    }
+  );
 }

@@ -3,7 +3,7 @@ import { useParts } from '../contexts/PartsContext';
 import type { JournalReads } from '../data/JournalStore';
 import { touches } from '../domain/attackTimes';
 import { cleanLine, lengthError } from '../domain/text';
-import { useBrowsing, WHOLE_LOG, type LogView } from '../state/browsing';
+import { isLogFilter, useBrowsing, WHOLE_LOG, type LogView } from '../state/browsing';
 import type { Attack } from '../types/journal';
 import { dayPeriod } from '../utils/time';
 import { readJournal } from './readJournal';
@@ -51,14 +51,13 @@ function viewToRead(view: LogView): LogView {
 export function useLog(): Log {
   const { journal } = useParts();
   const view = viewToRead(useBrowsing((state) => state.logView));
-  const isFiltered = view.kind === 'trigger' || view.kind === 'day';
   const { data, fetchNextPage } = useInfiniteQuery({
     queryKey: ['log', view],
     queryFn: ({ pageParam }) => readJournal(journal, (store) => readPage(store, view, pageParam)),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     // Previous rows stay while a search is typed, but must not appear under a new filter.
-    placeholderData: isFiltered ? undefined : keepPreviousData,
+    placeholderData: isLogFilter(view) ? undefined : keepPreviousData,
     // The key contains the search text, which must not stay in the cache once the view changes.
     gcTime: 0,
     // It pairs rows by position, which a new attack shifts. The few mounted rows compare themselves.

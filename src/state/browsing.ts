@@ -17,6 +17,10 @@ export const WHOLE_LOG: LogView = { kind: 'all' };
 /** Where in the journal the person is looking. */
 export const useBrowsing = create<Browsing>(() => ({ logView: WHOLE_LOG, month: null }));
 
+export function isLogFilter(view: LogView): view is LogFilter {
+  return view.kind === 'trigger' || view.kind === 'day';
+}
+
 export function showInLog(logView: LogView): void {
   useBrowsing.setState({ logView });
 }

@@ -43,6 +43,14 @@ test('scrolling loads all 200 attacks in order', async ({ app, page }) => {
   expect([...renderedTriggers]).toEqual(attacks.flatMap(({ triggers }) => triggers));
 });
 
+test('tapping the active Log tab scrolls to the top', async ({ app }) => {
+  await app.openJournal(createRange(1, 16).map((day) => buildAttackOnDay(day)));
+  await app.getButton(/, Mon 1 Jun, /).scrollIntoViewIfNeeded();
+  await expect(app.getHeading('June 2026')).not.toBeInViewport();
+  await app.openTab('Log');
+  await expect(app.getHeading('June 2026')).toBeInViewport();
+});
+
 test('Delete on the attack detail returns to the Log without the attack', async ({ app }) => {
   await app.openJournal([buildAttackOnDay(10)]);
   await app.getRows().click();

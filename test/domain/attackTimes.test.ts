@@ -1,7 +1,7 @@
-import { durationOf, endAsOf, suggestEnd } from '../../src/domain/attackTimes';
+import { durationOf, endAsOf, suggestEnd, suggestEndAfterUses } from '../../src/domain/attackTimes';
 import { cleanDraft, draftOf, newDraft } from '../../src/domain/drafts';
 import { formatDuration } from '../../src/utils/format';
-import { buildAttack, parseInstant } from '../support/builders';
+import { buildAttack, buildTreatmentUse, parseInstant } from '../support/builders';
 import { setTimeZone } from '../support/zones';
 import { parseTimes } from './fixtures';
 
@@ -60,5 +60,20 @@ describe('cleanDraft', () => {
     setTimeZone('Europe/Berlin');
     const times = parseTimes('2026-10-25 02:30+02:00', '2026-10-25 02:30+01:00');
     expect(cleanDraft(draftOf(buildAttack(times)))).toMatchObject(times);
+  });
+});
+
+describe('suggestEndAfterUses, for an attack that started on 14 March at 10:00', () => {
+  it.each([
+    ['within the first 4 hours', '2026-03-14 11:00', '2026-03-14 14:00'],
+    ['after the first 4 hours', '2026-03-15 11:00', '2026-03-15 11:00'],
+    ['in the future', '2026-03-16 11:00', '2026-03-14 14:00'],
+  ])('handles a use %s', (_description, takenAt, expected) => {
+    const attack = buildAttack({
+      startAt: parseInstant('2026-03-14 10:00'),
+      endAt: null,
+      treatments: [buildTreatmentUse('Tea', { takenAt: parseInstant(takenAt) })],
+    });
+    expect(suggestEndAfterUses(attack, NOW)).toBe(parseInstant(expected));
   });
 });

@@ -9,6 +9,8 @@ import { Row } from '../common/Layout';
 export interface TableData {
   label: string;
   columns: readonly string[];
+  /** Displayed instead of `columns`, which remain in each row's accessible name. */
+  shortColumns?: readonly string[];
   /** The first cell of each row names it. */
   rows: readonly (readonly (string | number)[])[];
 }
@@ -21,7 +23,7 @@ function spokenRow(
 }
 
 /** Scrolls sideways when large text or long names make it wider than its card. */
-export function DataTable({ label, columns, rows }: TableData): ReactElement {
+export function DataTable({ label, columns, shortColumns, rows }: TableData): ReactElement {
   const styles = useStyles();
   const [widths, handleCellLayout] = useWidest();
 
@@ -52,7 +54,7 @@ export function DataTable({ label, columns, rows }: TableData): ReactElement {
     >
       <View role="table" aria-label={label} style={styles.grow}>
         <Row role="row" gap="md" style={styles.header}>
-          {cellsOf(columns, true)}
+          {cellsOf(shortColumns ?? columns, true)}
         </Row>
         {rows.map((row) => (
           <Row

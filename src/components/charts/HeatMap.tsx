@@ -10,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { layout, Row, Stack } from '../common/Layout';
 import { ChartText } from './ChartText';
 
-const LETTERS = 'ABCDEFGH';
+export const LETTERS = 'ABCDEFGH';
 
 function heatOf(count: number, max: number): keyof Theme['heat'] {
   if (count === 0) return 'none';

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../contexts/ThemeContext';
@@ -27,10 +27,15 @@ export function ScreenFrame({ children, ...header }: ScreenProps): ReactElement 
   );
 }
 
-export function Screen({ children, ...header }: ScreenProps): ReactElement {
+interface ScrollingScreenProps extends ScreenProps {
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({ scrollRef, children, ...header }: ScrollingScreenProps): ReactElement {
   return (
     <ScreenFrame {...header}>
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.scrollingColumn}

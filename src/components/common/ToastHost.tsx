@@ -33,12 +33,12 @@ function ToastView({ message, onUndo }: Toast): ReactElement {
   }, [onUndo]);
 
   return (
-    <Row wrap spread gap="none" style={[styles.toast, !onUndo && styles.untouchable]}>
+    <Row wrap gap="none" style={[styles.toast, !onUndo && styles.untouchable]}>
       <AppText size="small" style={styles.message}>
         {message}
       </AppText>
       {onUndo && (
-        <View>
+        <View style={styles.undo}>
           <TextButton label="Undo" onPress={onUndo} />
         </View>
       )}
@@ -55,7 +55,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   toast: {
     maxWidth: '100%',
-    columnGap: SPACE.lg,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.button,
     borderWidth: LINE.thin,
@@ -63,5 +62,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   untouchable: { pointerEvents: 'none' },
+  undo: { paddingLeft: SPACE.lg, marginLeft: 'auto' },
   message: { paddingVertical: SPACE.md },
 }));

@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { SPACE } from '../../constants/tokens';
 import { useOngoing } from '../../hooks/useAttacks';
 import { useLog } from '../../hooks/useLog';
 import { useToday } from '../../hooks/useNow';
-import { useBrowsing, type LogView } from '../../state/browsing';
+import { isLogFilter, useBrowsing, type LogView } from '../../state/browsing';
 import type { Attack, Month } from '../../types/journal';
 import { formatMonth } from '../../utils/dateFormats';
 import { monthOf, monthStart } from '../../utils/time';
@@ -51,20 +51,20 @@ function withMonths(attacks: readonly Attack[]): Entry[] {
 }
 
 interface AttackListProps {
+  listRef: RefObject<FlatList<Entry> | null>;
   onOpen: (id: string) => void;
 }
 
-export function AttackList({ onOpen }: AttackListProps): ReactElement {
+export function AttackList({ listRef, onOpen }: AttackListProps): ReactElement {
   const { view, attacks, loadMore } = useLog();
   const today = useToday();
   const [toDelete, setToDelete] = useState<Attack | null>(null);
 
-  const list = useRef<FlatList<Entry>>(null);
   const chosenView = useBrowsing((state) => state.logView);
   const ongoingId = useOngoing()?.id;
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [chosenView, ongoingId]);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [chosenView, listRef, ongoingId]);
 
   const swipedRow = useRef<SwipeableMethods | null>(null);
   function setSwipedRow(row: SwipeableMethods | null): void {
@@ -85,7 +85,7 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
   return (
     <>
       <FlatList
-        ref={list}
+        ref={listRef}
         data={withMonths(rows)}
         keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
         renderItem={({ item }) =>
@@ -104,7 +104,15 @@ export function AttackList({ onOpen }: AttackListProps): ReactElement {
           )
         }
         // With the keyboard up, the cards would leave no room for a search's results.
-        ListHeaderComponent={view?.kind === 'search' ? null : <PinnedCards onOpen={onOpen} />}
+        ListHeaderComponent={
+          view?.kind === 'search' ? null : (
+            <PinnedCards
+              key={chosenView.kind}
+              isFiltered={isLogFilter(chosenView)}
+              onOpen={onOpen}
+            />
+          )
+        }
         ListEmptyComponent={
           view && attacks.length === 0 ? <EmptyState {...EMPTY_STATES[view.kind]} /> : null
         }

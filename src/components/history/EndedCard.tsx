@@ -34,6 +34,8 @@ export function EndedCard({ attack, endAt, canReopen }: EndedCardProps): ReactEl
   const [ratedBefore] = useState(() =>
     treatments.filter((use) => use.helped !== 'unknown').map((use) => use.id),
   );
+  const [initialEndAt] = useState(endAt);
+  const isEndCorrected = endAt !== initialEndAt;
   const dismiss = useDismissEnded();
   const reopen = useReopen(id);
   const step = useStepSeverity(id);
@@ -56,7 +58,7 @@ export function EndedCard({ attack, endAt, canReopen }: EndedCardProps): ReactEl
         </Row>
         <IconButton label="Dismiss" icon="close" onPress={dismiss.run} style={styles.dismiss} />
       </Row>
-      <LongAttackNote attack={attack} />
+      {!isEndCorrected && <LongAttackNote attack={attack} />}
       {treatments
         .filter((use) => !ratedBefore.includes(use.id))
         .map((use) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/ThemeContext';
-import { showInLog, showWholeLog, useBrowsing } from '../../state/browsing';
+import { isLogFilter, showInLog, showWholeLog, useBrowsing } from '../../state/browsing';
 import { IconButton } from '../common/IconButton';
 import { layout, Row, Stack } from '../common/Layout';
 import { SearchField } from '../common/SearchField';
@@ -51,7 +51,7 @@ export function LogControls({ onLogAttack }: LogControlsProps): ReactElement {
           onClose={showWholeLog}
         />
       )}
-      {(view.kind === 'trigger' || view.kind === 'day') && <FilterBar filter={view} />}
+      {isLogFilter(view) && <FilterBar filter={view} />}
     </Stack>
   );
 }

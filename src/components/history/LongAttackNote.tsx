@@ -5,7 +5,7 @@ import {
   durationOf,
   LIKELY_FORGOTTEN_AFTER,
   SEE_DOCTOR_AFTER,
-  suggestEnd,
+  suggestEndAfterUses,
 } from '../../domain/attackTimes';
 import { useNow } from '../../hooks/useNow';
 import type { Attack } from '../../types/journal';
@@ -43,7 +43,7 @@ export function LongAttackNote({ attack }: LongAttackNoteProps): ReactNode {
       {isSetting && (
         <ChangeEndDialog
           attack={attack}
-          initialEndAt={suggestEnd(attack.startAt, now)}
+          initialEndAt={suggestEndAfterUses(attack, now)}
           onClose={() => setIsSetting(false)}
         />
       )}

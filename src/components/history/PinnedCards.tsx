@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { useJustEnded, useOngoing } from '../../hooks/useAttacks';
@@ -7,12 +7,16 @@ import { EndedCard } from './EndedCard';
 import { OngoingCard } from './OngoingCard';
 
 interface PinnedCardsProps {
+  isFiltered: boolean;
   onOpen: (id: string) => void;
 }
 
-export function PinnedCards({ onOpen }: PinnedCardsProps): ReactNode {
+export function PinnedCards({ isFiltered, onOpen }: PinnedCardsProps): ReactNode {
   const ongoing = useOngoing();
-  const ended = useJustEnded();
+  const justEnded = useJustEnded();
+  // An Ended card that predates the filter is hidden, because it would push the matches off screen.
+  const [initialEndedId] = useState(justEnded?.id);
+  const ended = isFiltered && justEnded?.id === initialEndedId ? null : justEnded;
   if (!ongoing && !ended) return null;
 
   return (

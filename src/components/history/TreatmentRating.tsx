@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native';
 import { HELPED } from '../../constants/labels';
 import { useClock } from '../../contexts/ClockContext';
 import { useRateUse } from '../../hooks/useAttackWrites';
+import { useToday } from '../../hooks/useNow';
 import type { AttackTreatment, Helped } from '../../types/journal';
 import { joinPresent } from '../../utils/format';
+import { dayOf } from '../../utils/time';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { Row, Stack } from '../common/Layout';
@@ -20,8 +22,17 @@ export function TreatmentRating({
 }: TreatmentRatingProps): ReactElement {
   const { formats } = useClock();
   const rate = useRateUse(id);
+  const today = useToday();
+  const isOtherDay = takenAt !== null && dayOf(takenAt) !== today;
   const question = joinPresent(
-    ['Did', name, dose, takenAt !== null && `at ${formats.time(takenAt)}`, 'help?'],
+    [
+      'Did',
+      name,
+      dose,
+      takenAt !== null && `at ${formats.time(takenAt)}`,
+      isOtherDay && `on ${formats.dayMonth(takenAt)}`,
+      'help?',
+    ],
     ' ',
   );
 

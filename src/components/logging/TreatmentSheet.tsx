@@ -16,6 +16,17 @@ import { ShowAll } from '../common/ShowAll';
 import { AddField } from './AddField';
 import { Suggestions } from './Suggestions';
 
+function formatRecentUses(recentCount = 0, untimedCount = 0): string {
+  if (recentCount + untimedCount === 0) return 'None in the past 24 h';
+  return joinPresent(
+    [
+      recentCount > 0 && `${formatCount(recentCount, 'use')} in the past 24 h`,
+      untimedCount > 0 && `${formatCount(untimedCount, 'use')} with no time`,
+    ],
+    ', ',
+  );
+}
+
 interface TreatmentSheetProps {
   attackId: string;
   onClose: () => void;
@@ -39,16 +50,17 @@ export function TreatmentSheet({ attackId, onClose }: TreatmentSheetProps): Reac
   const handleTake = (name: string): void =>
     take.run({ name, dose: byName.get(name)?.lastDose ?? null });
 
-  const rowFor = (name: string): ReactElement => {
+  const renderRow = (name: string): ReactElement => {
     const treatment = byName.get(name);
-    const uses = treatment && recentUses.get(treatment.id);
-    const recently = `${uses ? formatCount(uses, 'use') : 'None'} in the past 24 h`;
+    const recentCount = treatment && recentUses.recentCounts.get(treatment.id);
+    const untimedCount = treatment && recentUses.untimedCounts.get(treatment.id);
+    const recentUseText = formatRecentUses(recentCount, untimedCount);
     return (
       <ListRow
         key={name}
         once
         label={name}
-        detail={joinPresent([treatment?.lastDose, recently], ' · ')}
+        detail={joinPresent([treatment?.lastDose, recentUseText], ' · ')}
         endIcon="add-circle-outline"
         onPress={() => handleTake(name)}
       />
@@ -62,7 +74,7 @@ export function TreatmentSheet({ attackId, onClose }: TreatmentSheetProps): Reac
       </AppText>
       <WriteFailure status={take.status} />
       {own.length > 0 && (
-        <ShowAll values={own}>{(shown) => <Divided>{shown.map(rowFor)}</Divided>}</ShowAll>
+        <ShowAll values={own}>{(shown) => <Divided>{shown.map(renderRow)}</Divided>}</ShowAll>
       )}
       <Suggestions>
         {suggested.map((name) => (

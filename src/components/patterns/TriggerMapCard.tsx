@@ -3,7 +3,7 @@ import { NO_VALUE } from '../../constants/labels';
 import type { TriggerMapRow } from '../../domain/rankings';
 import { formatCount } from '../../utils/format';
 import { ChartOrTable } from '../charts/ChartOrTable';
-import { HeatMap } from '../charts/HeatMap';
+import { HeatMap, LETTERS } from '../charts/HeatMap';
 import { Card } from '../common/Card';
 
 const TITLE = 'Trigger map';
@@ -34,7 +34,11 @@ export function TriggerMapCard({ rows }: TriggerMapCardProps): ReactElement {
       <ChartOrTable
         label={TITLE}
         columns={['Trigger', ...rows.map(({ name }) => name)]}
-        rows={rows.map(({ name, counts }) => [name, ...counts.map((count) => count ?? NO_VALUE)])}
+        shortColumns={['Trigger', ...rows.map((_, index) => LETTERS.charAt(index))]}
+        rows={rows.map(({ name, counts }, index) => [
+          `${LETTERS.charAt(index)} ${name}`,
+          ...counts.map((count) => count ?? NO_VALUE),
+        ])}
       >
         <HeatMap summary={summarize(rows)} rows={rows} />
       </ChartOrTable>

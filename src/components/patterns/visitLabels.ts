@@ -17,6 +17,6 @@ export function visitMonthLabel(
 
 export function averagesBasis(months: readonly Month[]): string {
   const [first, ...later] = months.map((month) => formatMonth(month));
-  if (first === undefined) return 'Averages need a whole month after that of your first attack.';
+  if (first === undefined) return 'Averages appear after your first full month.';
   return `Average of ${joinPresent([first, later.at(-1)], ' to ')}`;
 }
