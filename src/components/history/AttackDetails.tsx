@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { LOCATIONS } from '../../constants/labels';
 import { SPACE } from '../../constants/tokens';
 import { useEndNow } from '../../hooks/useAttackWrites';
+import { usePrefetchItems } from '../../hooks/useItems';
 import type { Attack } from '../../types/journal';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -21,6 +22,8 @@ interface AttackDetailsProps {
 export function AttackDetails({ attack, onDeleted }: AttackDetailsProps): ReactElement {
   const [isDeleting, setIsDeleting] = useState(false);
   const end = useEndNow(attack.id);
+  // The edit form then renders its trigger chips without waiting for a read.
+  usePrefetchItems('trigger');
   const facts = {
     Location: attack.locations.map((location) => LOCATIONS[location].label).join(', '),
     Triggers: attack.triggers.map(({ name }) => name).join(', '),
