@@ -1,14 +1,14 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 import { ScreenFrame } from '../../src/components/common/Screen';
 import { AttackList } from '../../src/components/history/AttackList';
 import { LogControls, LogHeaderActions } from '../../src/components/history/LogControls';
 import type { TabProps } from '../routes';
+import { useInstantScrollToTop } from './useInstantScrollToTop';
 
 export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
   const listRef = useRef<FlatList>(null);
-  useScrollToTop(listRef);
+  useInstantScrollToTop(listRef);
 
   return (
     <ScreenFrame title="Log" actions={<LogHeaderActions />}>

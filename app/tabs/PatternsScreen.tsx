@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { Screen } from '../../src/components/common/Screen';
@@ -8,11 +7,12 @@ import { MonthSwitcher } from '../../src/components/patterns/MonthSwitcher';
 import { useMonthReport } from '../../src/hooks/useReports';
 import { showInLog, type LogFilter } from '../../src/state/browsing';
 import type { TabProps } from '../routes';
+import { useInstantScrollToTop } from './useInstantScrollToTop';
 
 export function PatternsScreen({ navigation }: TabProps<'Patterns'>): ReactElement {
   const report = useMonthReport();
   const scrollRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollRef);
+  useInstantScrollToTop(scrollRef);
 
   function handleFilter(filter: LogFilter): void {
     showInLog(filter);
